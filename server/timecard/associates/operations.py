@@ -1,0 +1,84 @@
+import re
+import unicodedata
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, exists, or_, select, true
+from sqlalchemy.orm import joinedload
+
+from timecard.api.pagination import Page, fetch_page
+from timecard.associates.models import COMBINING_MARK_PATTERN, Associate
+from timecard.associates.schemas import AssociateCreate, AssociateQuery, AssociateUpdate
+from timecard.clock import get_current_time
+from timecard.database import assign_attributes, db, get_org_row, translate_constraint_errors
+from timecard.errors import ConflictError
+from timecard.live.changes import record_change
+from timecard.organizations.operations import reset_roster
+from timecard.punches.models import Punch
+
+
+def list_associates(org_id: UUID, query: AssociateQuery) -> Page[Associate]:
+    statement = (
+        select(Associate)
+        .where(Associate.org_id == org_id, build_search_condition(query.search))
+        .options(joinedload(Associate.current_job))
+    )
+    if query.status:
+        statement = statement.where(Associate.status == query.status)
+    if query.active is not None:
+        statement = statement.where(Associate.active == query.active)
+    return fetch_page(statement, [Associate.sort_name, Associate.id], query)
+
+
+def build_search_condition(search: str | None) -> ColumnElement[bool]:
+    """Match each word of search in the name, or all of it as a badge or payroll ID prefix."""
+    if not search:
+        return true()
+    words = re.sub(COMBINING_MARK_PATTERN, "", unicodedata.normalize("NFD", search)).lower().split()
+    return or_(
+        and_(true(), *(Associate.sort_name.contains(word, autoescape=True) for word in words)),
+        Associate.badge_id.istartswith(search, autoescape=True),
+        Associate.payroll_id.istartswith(search, autoescape=True),
+    )
+
+
+def get_associate(org_id: UUID, associate_id: UUID) -> Associate:
+    return get_org_row(Associate, org_id, associate_id)
+
+
+def create_associate(org_id: UUID, request: AssociateCreate) -> Associate:
+    return save_associate(Associate(org_id=org_id, active=True), request.get_set_values())
+
+
+def update_associate(org_id: UUID, associate_id: UUID, changes: AssociateUpdate) -> Associate:
+    associate = get_org_row(Associate, org_id, associate_id, lock=True)
+    return save_associate(associate, changes.get_set_values())
+
+
+def save_associate(associate: Associate, values: dict[str, Any]) -> Associate:
+    if values.get("active", associate.active) != associate.active:
+        values = values | build_activation_values(values["active"])
+    error = ConflictError("badge_in_use", "badgeId belongs to another associate")
+    with translate_constraint_errors({"uq_associates_org_id_badge_id": error}):
+        assign_attributes(associate, values)
+        db.session.add(associate)
+    record_change(associate.org_id, "associates")
+    return associate
+
+
+def build_activation_values(active: bool) -> dict[str, Any]:
+    """Return the column values that record a change of `active` at the current time."""
+    now = get_current_time()
+    return {"reactivated_at": now} if active else {"deactivated_at": now, "reactivated_at": None}
+
+
+def delete_associate(org_id: UUID, associate_id: UUID) -> bool:
+    """Delete the associate and return True, or deactivate one with punches and return False."""
+    associate = get_org_row(Associate, org_id, associate_id, lock=True)
+    if db.session.scalar(select(exists().where(Punch.associate_id == associate_id))):
+        save_associate(associate, {"active": False})
+        return False
+    db.session.delete(associate)
+    reset_roster(org_id)
+    record_change(org_id, "associates")
+    return True

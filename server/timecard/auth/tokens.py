@@ -1,0 +1,43 @@
+"""Issues and decodes the three kinds of bearer token."""
+
+from datetime import timedelta
+from typing import Literal
+from uuid import UUID
+
+from flask_jwt_extended import JWTManager, create_access_token, decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import ExpiredSignatureError, PyJWTError
+
+from timecard.errors import UnauthorizedError
+
+TokenKind = Literal["admin", "refresh", "device"]
+
+TOKEN_LIFETIMES: dict[TokenKind, timedelta | Literal[False]] = {
+    "admin": timedelta(minutes=15),
+    "refresh": timedelta(days=30),
+    # A tablet that was offline for months must still deliver its punches.
+    "device": False,
+}
+
+jwt_manager = JWTManager()
+
+
+def create_token(kind: TokenKind, subject_id: UUID) -> str:
+    """subject_id is a session id for an admin or refresh token, otherwise a device id."""
+    token: str = create_access_token(
+        str(subject_id), expires_delta=TOKEN_LIFETIMES[kind], additional_claims={"kind": kind}
+    )
+    return token
+
+
+def decode_token_subject(token: str, expected_kind: TokenKind) -> UUID:
+    try:
+        claims = decode_token(token)
+    except ExpiredSignatureError:
+        raise UnauthorizedError("token_expired", "The bearer token has expired") from None
+    except (PyJWTError, JWTExtendedException):
+        raise UnauthorizedError("token_invalid", "The bearer token is malformed") from None
+    if claims["kind"] != expected_kind:
+        message = f"The token kind must be {expected_kind}, got {claims['kind']}"
+        raise UnauthorizedError("token_invalid", message)
+    return UUID(claims["sub"])
