@@ -1,0 +1,23 @@
+module.exports = {
+  root: true,
+  extends: ['eslint:recommended', '@react-native'],
+  env: {es2022: true},
+  ignorePatterns: [
+    'android/',
+    'build/',
+    'ios/',
+    'server/.venv/',
+    'src/api/schema.d.ts',
+  ],
+  rules: {
+    'no-unused-vars': ['error', {ignoreRestSiblings: true}],
+  },
+  overrides: [
+    {
+      files: ['*.config.js', 'dev/**', 'e2e/**', 'scripts/**', 'test/**'],
+      env: {node: true},
+    },
+    {files: ['dev/**', 'e2e/**'], env: {browser: true}},
+    {files: ['test/**'], env: {jest: true}},
+  ],
+};

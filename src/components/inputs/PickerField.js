@@ -1,0 +1,60 @@
+import {useState} from 'react';
+import {Keyboard} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {Touchable} from '@components/buttons/Touchable';
+import {AppText} from '@components/display/AppText';
+import {Icon} from '@components/display/Icon';
+import {SPACING} from '@constants/theme';
+import {createStyleHook} from '@providers/ThemeProvider';
+import {Field} from './Field';
+import {useControlStyles} from './useControlStyles';
+
+/** A control that shows `text` and opens the sheet that renderSheet(closeSheet) returns. */
+export function PickerField({
+  label,
+  text,
+  placeholder,
+  icon = 'chevron-down',
+  renderSheet,
+  ...fieldProps
+}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const controlStyles = useControlStyles();
+  const [isOpen, setIsOpen] = useState(false);
+  const displayText = text ?? placeholder ?? t('common.select');
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  return (
+    <>
+      <Field label={label} {...fieldProps}>
+        <Touchable
+          aria-label={`${label}: ${displayText}`}
+          onPress={openSheet}
+          style={[
+            controlStyles.control,
+            styles.control,
+            fieldProps.error && controlStyles.invalid,
+          ]}>
+          <AppText
+            color={text ? 'text' : 'secondaryText'}
+            numberOfLines={1}
+            style={styles.text}>
+            {displayText}
+          </AppText>
+          <Icon name={icon} />
+        </Touchable>
+      </Field>
+      {isOpen && renderSheet(() => setIsOpen(false))}
+    </>
+  );
+}
+
+const useStyles = createStyleHook(() => ({
+  control: {paddingRight: SPACING.md},
+  text: {flex: 1, fontSize: 16},
+}));

@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '@components/buttons/Button';
+import {Banner} from '@components/feedback/Banner';
+import {SIZES} from '@constants/theme';
+import {useDiscardGuard} from '@hooks/useDiscardGuard';
+import {Screen} from './Screen';
+import {ScrollContent} from './ScrollContent';
+
+/**
+ * A screen for a form from useApiForm. Set `isClosing` while another action,
+ * such as a deletion, is about to leave the screen.
+ */
+export function FormScreen({
+  form,
+  submitLabel,
+  isClosing,
+  maxWidth = SIZES.form,
+  children,
+  ...screenProps
+}) {
+  const {t} = useTranslation();
+  useDiscardGuard(form.dirty && !form.isSubmitting && !isClosing);
+  return (
+    <Screen
+      maxWidth={maxWidth}
+      footer={
+        <>
+          {form.submitError && (
+            <Banner tone="danger" message={form.submitError} />
+          )}
+          <Button
+            label={submitLabel ?? t('common.save')}
+            isLoading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+      {...screenProps}>
+      <ScrollContent maxWidth={maxWidth}>{children}</ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import {ScrollView} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {Button} from '@components/buttons/Button';
+import {EmptyState} from '@components/feedback/EmptyState';
+import {Sheet} from './Sheet';
+
+/** `message` names the consequence. */
+export function ConfirmSheet({
+  icon = 'help-circle-outline',
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onAnswer,
+}) {
+  const {t} = useTranslation();
+  return (
+    <Sheet
+      onClose={() => onAnswer(false)}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => onAnswer(true)}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={() => onAnswer(false)}
+          />
+        </>
+      }>
+      <ScrollView>
+        <EmptyState
+          icon={icon}
+          tone={isDestructive ? 'danger' : 'info'}
+          title={title}
+          message={message}
+        />
+      </ScrollView>
+    </Sheet>
+  );
+}

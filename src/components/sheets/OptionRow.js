@@ -1,0 +1,14 @@
+import {ListRow} from '@components/cards/ListRow';
+import {Icon} from '@components/display/Icon';
+
+export function OptionRow({isSelected, ...rowProps}) {
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isSelected}
+      hasChevron={false}
+      trailing={isSelected && <Icon name="check" color="primaryText" />}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import {useWindowDimensions} from 'react-native';
+import {SIZES, SPACING} from '@constants/theme';
+
+export function useLayout() {
+  const {width, height} = useWindowDimensions();
+  const isWide = width >= SIZES.wideBreakpoint;
+  return {
+    width,
+    height,
+    isWide,
+    isLandscape: width > height,
+    gutter: isWide ? SPACING.xxl : SPACING.lg,
+  };
+}

@@ -1,0 +1,63 @@
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {Touchable} from '@components/buttons/Touchable';
+import {AppText} from '@components/display/AppText';
+import {Icon} from '@components/display/Icon';
+import {PHONE_TAB_ROUTES, ROUTES, TAB_ICONS} from '@constants/routes';
+import {RADII, SPACING} from '@constants/theme';
+import {createStyleHook} from '@providers/ThemeProvider';
+
+export function BottomBar({state, navigation, insets}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const currentName = state.routeNames[state.index];
+  const selectedName = PHONE_TAB_ROUTES.includes(currentName)
+    ? currentName
+    : ROUTES.more;
+  return (
+    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      {PHONE_TAB_ROUTES.map(name => {
+        const isSelected = name === selectedName;
+        const color = isSelected ? 'info' : 'secondaryText';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-label={t(`tabs.${name}`)}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.item}>
+            <View style={[styles.icon, isSelected && styles.selected]}>
+              <Icon name={TAB_ICONS[name]} color={color} />
+            </View>
+            <AppText
+              variant="label"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+              style={styles.label}>
+              {t(`tabs.${name}`)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  item: {flex: 1, alignItems: 'center', paddingVertical: SPACING.sm},
+  icon: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.round,
+  },
+  selected: {backgroundColor: colors.infoTint},
+  label: {fontSize: 12},
+}));

@@ -1,0 +1,77 @@
+import {ScrollView, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {Touchable} from '@components/buttons/Touchable';
+import {AppText} from '@components/display/AppText';
+import {Icon} from '@components/display/Icon';
+import {Logo} from '@components/display/Logo';
+import {ROUTES, TAB_ICONS} from '@constants/routes';
+import {RADII, SIZES, SPACING} from '@constants/theme';
+import {createStyleHook} from '@providers/ThemeProvider';
+
+export function Sidebar({state, navigation, insets}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const currentName = state.routeNames[state.index];
+  const names = state.routeNames.filter(name => name !== ROUTES.more);
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.sidebar,
+        {
+          width: SIZES.sidebar + insets.left,
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingBottom: insets.bottom,
+        },
+      ]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.logo}>
+          <Logo />
+        </View>
+        {names.map(name => {
+          const isSelected = name === currentName;
+          const color = isSelected ? 'info' : 'secondaryText';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={t(`tabs.${name}`)}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.item, isSelected && styles.selected]}>
+              <Icon name={TAB_ICONS[name]} color={color} />
+              <AppText variant="bodyStrong" color={color} style={styles.label}>
+                {t(`tabs.${name}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  sidebar: {
+    borderRightWidth: 1,
+    borderRightColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  content: {padding: SPACING.lg, gap: SPACING.xs},
+  logo: {
+    paddingTop: SPACING.md,
+    paddingLeft: SPACING.sm,
+    paddingBottom: SPACING.xl,
+  },
+  item: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.control,
+  },
+  selected: {backgroundColor: colors.infoTint},
+  label: {flex: 1},
+}));

@@ -1,0 +1,97 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAssociates} from '@api/associates';
+import {Button} from '@components/buttons/Button';
+import {HeaderAction} from '@components/buttons/HeaderAction';
+import {EmptyState} from '@components/feedback/EmptyState';
+import {SearchField} from '@components/inputs/SearchField';
+import {TopTabs} from '@components/inputs/TopTabs';
+import {PagedList} from '@components/layout/PagedList';
+import {Screen} from '@components/layout/Screen';
+import {ROUTES} from '@constants/routes';
+import {useDebouncedValue} from '@hooks/useDebouncedValue';
+import {AssociateRow} from './AssociateRow';
+
+const QUERIES_BY_FILTER = {
+  all: {},
+  working: {status: 'working', active: true},
+  break: {status: 'break', active: true},
+  off: {status: 'off', active: true},
+  inactive: {active: false},
+};
+
+/** The route parameter `filter` is a key of QUERIES_BY_FILTER. */
+export function AssociatesScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const filter = route.params?.filter ?? 'all';
+  const [search, setSearch] = useState('');
+  const debouncedSearch = useDebouncedValue(search);
+  const query = useAssociates({
+    ...QUERIES_BY_FILTER[filter],
+    search: debouncedSearch,
+  });
+  const openEditor = associate =>
+    navigation.navigate(ROUTES.associateEditor, {associate});
+
+  const emptyState =
+    filter === 'all' && !debouncedSearch ? (
+      <EmptyState
+        icon="account-multiple-plus-outline"
+        title={t('associates.empty.title')}
+        message={t('associates.empty.message')}>
+        <Button
+          label={t('associates.empty.action')}
+          onPress={() => openEditor()}
+        />
+      </EmptyState>
+    ) : (
+      <EmptyState
+        icon="magnify"
+        title={t('common.noMatches')}
+        message={t('associates.noMatchesMessage')}
+      />
+    );
+
+  return (
+    <Screen
+      title={t('tabs.Associates')}
+      actions={
+        <HeaderAction
+          isPrimary
+          icon="plus"
+          label={t('associates.add')}
+          onPress={() => openEditor()}
+        />
+      }
+      toolbar={
+        <>
+          <SearchField
+            placeholder={t('common.searchAssociates')}
+            value={search}
+            onChange={setSearch}
+          />
+          <TopTabs
+            value={filter}
+            onChange={value => navigation.setParams({filter: value})}
+            options={Object.keys(QUERIES_BY_FILTER).map(value => ({
+              value,
+              label: t(
+                value === 'all' ? 'associates.all' : `statuses.${value}`,
+              ),
+            }))}
+          />
+        </>
+      }>
+      <PagedList
+        query={query}
+        emptyState={emptyState}
+        renderRow={associate => (
+          <AssociateRow
+            associate={associate}
+            onPress={() => openEditor(associate)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

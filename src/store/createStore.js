@@ -1,0 +1,15 @@
+import {combineSlices, configureStore} from '@reduxjs/toolkit';
+import {kioskSlice} from './kioskSlice';
+import {preferencesSlice} from './preferencesSlice';
+import {sessionSlice} from './sessionSlice';
+
+/** @param {{adapters, sendRequest, queryClient}} extraArgument Passed to every thunk. */
+export function createStore(extraArgument) {
+  return configureStore({
+    reducer: combineSlices(kioskSlice, preferencesSlice, sessionSlice),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({thunk: {extraArgument}}),
+    // The store holds tokens.
+    devTools: false,
+  });
+}

@@ -1,0 +1,83 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+const SECRET_NAME = 'session';
+
+/** @typedef {import('@api/schema').components['schemas']['SessionResponse']} Session */
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  /** @type {{current: Session | null}} */
+  initialState: {current: null},
+  reducers: {
+    sessionStarted(state, {payload}) {
+      state.current = payload;
+    },
+    sessionEnded(state) {
+      state.current = null;
+    },
+    accessTokenRefreshed(state, {payload}) {
+      if (state.current?.refreshToken === payload.refreshToken) {
+        state.current.accessToken = payload.accessToken;
+      }
+    },
+  },
+  selectors: {
+    selectSession: state => state.current,
+    selectAdmin: state => state.current?.admin,
+  },
+});
+
+export const {sessionStarted, sessionEnded, accessTokenRefreshed} =
+  sessionSlice.actions;
+export const {selectSession, selectAdmin} = sessionSlice.selectors;
+
+export const restoreSession =
+  () =>
+  async (dispatch, getState, {adapters}) => {
+    const secret = await adapters.keychain.getSecret(SECRET_NAME);
+    if (secret) {
+      dispatch(sessionStarted(JSON.parse(secret)));
+    }
+  };
+
+/** Starts a session that survives a restart. */
+export const saveSession =
+  session =>
+  async (dispatch, getState, {adapters}) => {
+    await adapters.keychain.setSecret(SECRET_NAME, JSON.stringify(session));
+    dispatch(sessionStarted(session));
+  };
+
+export const clearSession =
+  () =>
+  async (dispatch, getState, {adapters, queryClient}) => {
+    dispatch(sessionEnded());
+    queryClient.clear();
+    await adapters.keychain.removeSecret(SECRET_NAME);
+  };
+
+export const signIn =
+  body =>
+  async (dispatch, getState, {sendRequest}) =>
+    dispatch(saveSession(await sendRequest('POST', '/auth/login', {body})));
+
+export const signUp =
+  body =>
+  async (dispatch, getState, {sendRequest}) =>
+    dispatch(saveSession(await sendRequest('POST', '/auth/signup', {body})));
+
+export const revokeSession =
+  session =>
+  (dispatch, getState, {sendRequest}) =>
+    sendRequest('POST', '/auth/logout', {token: session.refreshToken}).catch(
+      // Offline, the tokens are still erased from this device and later expire.
+      () => {},
+    );
+
+export const signOut = () => async (dispatch, getState) => {
+  const session = selectSession(getState());
+  if (session) {
+    dispatch(revokeSession(session));
+    await dispatch(clearSession());
+  }
+};

@@ -1,0 +1,75 @@
+import moment from 'moment-timezone';
+import 'moment/locale/es';
+
+// Importing a locale makes it the default.
+moment.locale('en');
+
+export const DATE_FORMAT = 'YYYY-MM-DD';
+export const TIME_FORMAT = 'HH:mm';
+
+const DISPLAY_FORMATS = {
+  en: {
+    time: 'h:mm A',
+    monthDay: 'MMM D',
+    date: 'ddd, MMM D',
+    dateWithYear: 'ddd, MMM D, YYYY',
+    longDate: 'dddd, MMMM D',
+  },
+  es: {
+    time: 'H:mm',
+    monthDay: 'D MMM',
+    date: 'ddd D MMM',
+    dateWithYear: 'ddd D MMM YYYY',
+    longDate: 'dddd, D [de] MMMM',
+  },
+};
+
+export function addDays(localDate, dayCount) {
+  return moment.utc(localDate).add(dayCount, 'days').format(DATE_FORMAT);
+}
+
+function capitalize(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/**
+ * Formats in the organization's time zone. A `value` is an ISO instant, epoch
+ * milliseconds, or a local date (YYYY-MM-DD); a `localTime` is HH:mm.
+ */
+export function createFormatters(language, timeZone) {
+  const formats = DISPLAY_FORMATS[language];
+  const parseValue = value => moment.tz(value, timeZone).locale(language);
+  const formatValue = (value, pattern) =>
+    capitalize(parseValue(value).format(pattern));
+
+  const formatTime = value => formatValue(value, formats.time);
+  const formatLocalTime = localTime =>
+    moment.utc(localTime, TIME_FORMAT).locale(language).format(formats.time);
+
+  function formatDate(value) {
+    const isCurrentYear = parseValue(value).isSame(Date.now(), 'year');
+    return formatValue(
+      value,
+      isCurrentYear ? formats.date : formats.dateWithYear,
+    );
+  }
+
+  return {
+    timeZone,
+    formatTime,
+    formatLocalTime,
+    formatDate,
+    formatLongDate: value => formatValue(value, formats.longDate),
+    formatMonthDay: value => formatValue(value, formats.monthDay),
+    formatWeekday: value => formatValue(value, 'ddd'),
+    formatDateTime: value => `${formatDate(value)} · ${formatTime(value)}`,
+    formatRelativeTime: value => parseValue(value).fromNow(),
+    formatShiftTimes: ({start, end}) =>
+      `${formatLocalTime(start)} – ${formatLocalTime(end)}`,
+    getLocalDate: value => parseValue(value).format(DATE_FORMAT),
+    getLocalTime: value => parseValue(value).format(TIME_FORMAT),
+    /** Returns the ISO instant of a wall-clock date and time. */
+    getInstant: (localDate, localTime) =>
+      parseValue(`${localDate}T${localTime}`).toISOString(),
+  };
+}
