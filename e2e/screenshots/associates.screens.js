@@ -1,0 +1,34 @@
+import {failRequests, stallRequests, test} from './fixtures';
+
+test('list and editor', async ({app, t, demo, captureScreen}) => {
+  await app.signIn(demo);
+  await app.openTab('Associates');
+  await app.getText('Amal Haddad').waitFor();
+  await captureScreen('associates');
+  await app.getText('Amal Haddad').click();
+  await captureScreen('associate-editor');
+  await app.getButton(t('associates.deletion.action')).click();
+  await captureScreen('associate-delete');
+});
+
+test('empty', async ({app, t, organization, captureScreen}) => {
+  await app.signIn(organization);
+  await app.openTab('Associates');
+  await app.getText(t('associates.empty.title')).waitFor();
+  await captureScreen('associates-empty');
+});
+
+test('loading', async ({app, page, demo, captureScreen}) => {
+  await stallRequests(page, '/associates');
+  await app.signIn(demo);
+  await app.openTab('Associates');
+  await captureScreen('associates-loading');
+});
+
+test('error', async ({app, page, t, demo, captureScreen}) => {
+  await failRequests(page, '/associates');
+  await app.signIn(demo);
+  await app.openTab('Associates');
+  await app.getButton(t('common.retry')).waitFor();
+  await captureScreen('associates-error');
+});

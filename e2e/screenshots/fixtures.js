@@ -1,0 +1,80 @@
+import path from 'path';
+import demoLogin from '../../dev/demoLogin.json';
+import {ROOT_DIRECTORY} from '../../dev/settings';
+import {openOrganization} from '../support/api';
+import {test as baseTest} from '../support/fixtures';
+
+const VIEWPORTS = {
+  phone: {width: 390, height: 844},
+  portrait: {width: 820, height: 1180},
+  landscape: {width: 1180, height: 820},
+};
+
+// The last entry of each list is the state in which the test continues.
+const VARIANTS_BY_LANGUAGE = {
+  en: [
+    ['phone', 'dark'],
+    ['phone', 'light'],
+    ['portrait', 'light'],
+    ['landscape', 'dark'],
+    ['landscape', 'light'],
+  ],
+  es: [
+    ['phone', 'light'],
+    ['landscape', 'light'],
+  ],
+};
+
+async function waitForLayout(page) {
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    // A resize needs a frame each for the event, the render and onLayout.
+    for (let frame = 0; frame < 4; frame++) {
+      await new Promise(requestAnimationFrame);
+    }
+  });
+}
+
+export const test = baseTest.extend({
+  /** The seeded organization. Tests share it, so they must not change it. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
+  demo: async ({}, provide) => provide(await openOrganization(demoLogin)),
+
+  /** Saves the current screen as screenshots/<name>/<language>-<size>-<mode>.png. */
+  captureScreen: ({page}, provide, {project}) =>
+    provide(async name => {
+      for (const [size, colorScheme] of VARIANTS_BY_LANGUAGE[project.name]) {
+        await page.setViewportSize(VIEWPORTS[size]);
+        await page.emulateMedia({colorScheme});
+        await waitForLayout(page);
+        const filename = `${project.name}-${size}-${colorScheme}.png`;
+        await page.screenshot({
+          path: path.join(ROOT_DIRECTORY, 'screenshots', name, filename),
+        });
+      }
+    }),
+});
+
+/** Makes GET requests to an API path hang, for a loading state. */
+export function stallRequests(page, apiPath) {
+  return page.route(
+    url => url.pathname === apiPath,
+    () => {},
+  );
+}
+
+/** Makes requests to an API path return 503, for an error state. */
+export function failRequests(page, apiPath) {
+  return page.route(
+    url => url.pathname === apiPath,
+    route =>
+      route.fulfill({
+        status: 503,
+        json: {code: 'database_unavailable', message: 'Injected failure'},
+        headers: {
+          'Access-Control-Expose-Headers': 'X-Server-Time',
+          'X-Server-Time': String(Date.now()),
+        },
+      }),
+  );
+}

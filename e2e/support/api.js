@@ -1,0 +1,96 @@
+import {randomUUID} from 'crypto';
+
+export const PASSWORD = 'correct horse battery';
+export const TIME_ZONE = 'America/New_York';
+
+/** Returns {get, post, patch, delete}, which resolve to the body or throw on an error status. */
+export function createApiClient(token) {
+  async function sendRequest(method, path, body) {
+    const response = await fetch(process.env.E2E_API_URL + path, {
+      method,
+      headers: {
+        'Content-Type': 'application/json',
+        Authorization: `Bearer ${token}`,
+      },
+      body: body && JSON.stringify(body),
+    });
+    const text = await response.text();
+    if (!response.ok) {
+      throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
+    }
+    return text && JSON.parse(text);
+  }
+
+  return {
+    get: path => sendRequest('GET', path),
+    post: (path, body) => sendRequest('POST', path, body),
+    patch: (path, body) => sendRequest('PATCH', path, body),
+    delete: path => sendRequest('DELETE', path),
+  };
+}
+
+function buildOrganization({email, password}, {accessToken}) {
+  const api = createApiClient(accessToken);
+
+  async function createRegistrationCode() {
+    const {items} = await api.get('/sites');
+    return api.post('/registration-codes', {siteId: items[0].id});
+  }
+
+  /** Registers a tablet that exists only as an API client. */
+  async function registerDevice(label = 'Front entrance') {
+    const {code} = await createRegistrationCode();
+    const {deviceToken, deviceId} = await createApiClient().post(
+      '/devices/register',
+      {code, label, appVersion: '0.1.0'},
+    );
+    const deviceApi = createApiClient(deviceToken);
+
+    async function sendPunch(associate, type, time = Date.now(), fields = {}) {
+      const punch = {
+        id: randomUUID(),
+        associateId: associate.id,
+        type,
+        method: 'hid',
+        deviceTime: new Date(time).toISOString(),
+        ...fields,
+      };
+      const body = {punches: [punch]};
+      return (await deviceApi.post('/punches/batch', body)).results[0];
+    }
+
+    return {deviceId, api: deviceApi, sendPunch};
+  }
+
+  return {
+    email,
+    password,
+    api,
+    createRegistrationCode,
+    registerDevice,
+    createAssociate: fields =>
+      api.post('/associates', {
+        displayName: 'Maya Santos',
+        badgeId: '004217',
+        ...fields,
+      }),
+    /** Resolves to the organization's punches, earliest first. */
+    listPunches: async () =>
+      (await api.get('/punches?limit=500')).items.reverse(),
+  };
+}
+
+export async function createOrganization() {
+  const login = {email: `${randomUUID()}@example.com`, password: PASSWORD};
+  const session = await createApiClient().post('/auth/signup', {
+    ...login,
+    organizationName: 'Riverside Logistics',
+    timeZone: TIME_ZONE,
+  });
+  return buildOrganization(login, session);
+}
+
+export async function openOrganization(login) {
+  const session = await createApiClient().post('/auth/login', login);
+  return buildOrganization(login, session);
+}

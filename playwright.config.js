@@ -1,0 +1,31 @@
+const {defineConfig} = require('@playwright/test');
+const which = require('which');
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  CHROMIUM_COMMANDS.map(name => which.sync(name, {nothrow: true})).find(
+    Boolean,
+  );
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.js',
+  globalSetup: require.resolve('./e2e/support/globalSetup'),
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: {timeout: 20_000},
+  use: {
+    viewport: {width: 1180, height: 820},
+    locale: 'en-US',
+    // Differs from the test organizations' zone, so that a use of the device's zone shows.
+    timezoneId: 'Asia/Tokyo',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath, args: ['--disable-gpu', '--disable-quic']},
+  },
+});
