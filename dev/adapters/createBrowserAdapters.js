@@ -3,6 +3,9 @@ import {io} from 'socket.io-client';
 import {version} from '../../package.json';
 import {BrowserDatePicker} from './BrowserDatePicker';
 import {downloadFile, pickBrowserFile} from './browserFiles';
+import {createFakeCamera} from './camera/createFakeCamera';
+import {compressPhoto} from './camera/images';
+import {recordShownQrCodes} from './camera/shownQrCodes';
 import {createFakeKeychain} from './createFakeKeychain';
 import {FakeGestureRoot} from './FakeGestureRoot';
 
@@ -19,12 +22,14 @@ function subscribeToConnectivity(listener) {
 /**
  * The query parameter `device` names a separate storage, so that one browser
  * can be a tablet in one tab and an administrator's phone in another.
+ * `camera` sets the initial CameraStatus.
  *
  * @returns {import('@providers/adapters').Adapters}
  */
 export function createBrowserAdapters() {
-  const deviceName =
-    new URLSearchParams(location.search).get('device') ?? 'tablet';
+  const query = new URLSearchParams(location.search);
+  const deviceName = query.get('device') ?? 'tablet';
+  recordShownQrCodes();
   return {
     fetch: request => fetch(request),
     createSocket: io,
@@ -39,6 +44,8 @@ export function createBrowserAdapters() {
       getLabel: async () => 'Browser preview',
       getAppVersion: () => version,
     },
+    camera: createFakeCamera(query.get('camera') ?? 'granted'),
+    compressPhoto,
     shareFile: downloadFile,
     pickSpreadsheet: pickBrowserFile,
     DatePicker: BrowserDatePicker,
