@@ -1,16 +1,22 @@
 from datetime import timedelta
 
+import pytest
 import time_machine
 
-from tests.factories import build_registration, create_registration_code, run_concurrently
+from tests.factories import (
+    build_registration,
+    create_registration_code,
+    post_created,
+    run_concurrently,
+)
 
 
 def send_registration(client, code):
     return client.post("/devices/register", json=build_registration(code))
 
 
-def list_devices(tenant):
-    return tenant.client.get("/devices").json["items"]
+def list_devices(tenant, **query):
+    return tenant.client.get("/devices", query_string=query).json["items"]
 
 
 def test_unused_code_lists_as_a_pending_device(tenant):
@@ -73,3 +79,35 @@ def test_device_reports_its_unsent_count(tenant, device_client):
     device_client.get("/roster", headers={"X-Unsent-Count": "3"})
 
     assert list_devices(tenant)[0]["unsentCount"] == 3
+
+
+@pytest.mark.parametrize(("minutes", "expected"), [(10, True), (12, False)])
+def test_device_is_offline_after_two_missed_calls(admin_client, device_client, minutes, expected):
+    with time_machine.travel(timedelta(minutes=minutes)):
+        device = admin_client.get(f"/devices/{device_client.device_id}").json
+
+    assert device["isOnline"] is expected
+
+
+@pytest.mark.parametrize(("retired", "expected"), [(True, ["retired"]), (False, ["pending"])])
+def test_list_filters_by_retirement(tenant, device_client, retired, expected):
+    create_registration_code(tenant)
+    tenant.client.post(f"/devices/{device_client.device_id}/retire")
+
+    assert [device["status"] for device in list_devices(tenant, retired=retired)] == expected
+
+
+def test_moved_device_receives_its_new_site_name(admin_client, device_client):
+    site = post_created(admin_client, "/sites", {"name": "North dock"})
+
+    admin_client.patch(f"/devices/{device_client.device_id}", json={"siteId": site["id"]})
+
+    assert device_client.get("/roster").json["siteName"] == "North dock"
+
+
+def test_cancelled_code_does_not_block_site_deletion(admin_client):
+    site = post_created(admin_client, "/sites", {"name": "North dock"})
+    code = post_created(admin_client, "/registration-codes", {"siteId": site["id"]})
+    admin_client.post(f"/devices/{code['deviceId']}/retire")
+
+    assert admin_client.delete(f"/sites/{site['id']}").status_code == 204

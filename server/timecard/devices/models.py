@@ -1,10 +1,11 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Literal
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from timecard.clock import get_current_time
 from timecard.database import (
     Base,
     CreatedAt,
@@ -15,6 +16,9 @@ from timecard.database import (
 from timecard.organizations.models import Site
 
 DeviceStatus = Literal["pending", "active", "retired"]
+
+# A tablet calls every 5 minutes; this tolerates one failed call and LAST_SEEN_RESOLUTION.
+OFFLINE_TIMEOUT = timedelta(minutes=11)
 
 
 class RegistrationCode(Base):
@@ -54,3 +58,9 @@ class Device(OrgScopedModel):
         " RegistrationCode.used_at.is_(None))",
         viewonly=True,
     )
+
+    @property
+    def is_online(self) -> bool:
+        if self.status != "active" or self.last_seen_at is None:
+            return False
+        return get_current_time() - self.last_seen_at < OFFLINE_TIMEOUT

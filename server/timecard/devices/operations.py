@@ -2,14 +2,19 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import ColumnElement, delete, or_, select
 from sqlalchemy.orm import joinedload
 
-from timecard.api.pagination import Page, PageQuery, fetch_page
+from timecard.api.pagination import Page, fetch_page
 from timecard.clock import get_current_time
 from timecard.database import assign_attributes, db, get_org_row
 from timecard.devices.models import Device, RegistrationCode
-from timecard.devices.schemas import DeviceUpdate, RegistrationCodeCreate, RegistrationRequest
+from timecard.devices.schemas import (
+    DeviceQuery,
+    DeviceUpdate,
+    RegistrationCodeCreate,
+    RegistrationRequest,
+)
 from timecard.errors import ApiError
 from timecard.live.changes import record_change
 from timecard.organizations.models import Site
@@ -60,19 +65,34 @@ def register_device(request: RegistrationRequest) -> Device:
     return device
 
 
-def list_devices(org_id: UUID, query: PageQuery) -> Page[Device]:
-    """List registered devices, and pending devices whose code is still valid, newest first."""
+def build_listed_condition() -> ColumnElement[bool]:
+    """Match registered devices, and pending devices whose code is still valid."""
     has_valid_code = Device.unused_code.has(RegistrationCode.expires_at > get_current_time())
+    return or_(Device.registered_at.is_not(None), has_valid_code)
+
+
+def delete_unlisted_devices(org_id: UUID) -> None:
+    """Delete the devices whose code expired or was cancelled before they registered."""
+    db.session.execute(delete(Device).where(Device.org_id == org_id, ~build_listed_condition()))
+
+
+def list_devices(org_id: UUID, query: DeviceQuery) -> Page[Device]:
     statement = (
         select(Device)
-        .where(Device.org_id == org_id, or_(Device.registered_at.is_not(None), has_valid_code))
+        .where(Device.org_id == org_id, build_listed_condition())
         .options(joinedload(Device.site), joinedload(Device.unused_code))
     )
+    if query.retired is not None:
+        statement = statement.where((Device.status == "retired") == query.retired)
     return fetch_page(statement, [Device.created_at, Device.id], query, descending=True)
 
 
+def get_device(org_id: UUID, device_id: UUID) -> Device:
+    return get_org_row(Device, org_id, device_id)
+
+
 def update_device(org_id: UUID, device_id: UUID, changes: DeviceUpdate) -> Device:
-    device = get_org_row(Device, org_id, device_id)
+    device = get_device(org_id, device_id)
     if changes.site_id:
         get_org_row(Site, org_id, changes.site_id)
     assign_attributes(device, changes.get_set_values())

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import StringConstraints
 
-from timecard.api.pagination import PageResponse
+from timecard.api.pagination import PageQuery, PageResponse
 from timecard.api.schemas import OMITTED, SINGLE_LINE_PATTERN, ApiModel, Name
 from timecard.devices.models import DeviceStatus
 from timecard.organizations.schemas import SiteResponse
@@ -46,12 +46,17 @@ class DeviceUpdate(ApiModel):
     site_id: UUID = OMITTED
 
 
+class DeviceQuery(PageQuery):
+    retired: bool | None = None
+
+
 class DeviceResponse(ApiModel):
     id: UUID
     site_id: UUID
     site: SiteResponse
     label: str | None
     status: DeviceStatus
+    is_online: bool
     registered_at: datetime | None
     retired_at: datetime | None
     last_seen_at: datetime | None

@@ -5,6 +5,7 @@ from sqlalchemy import select
 from timecard.api.pagination import Page, PageQuery, fetch_page
 from timecard.clock import get_current_time
 from timecard.database import assign_attributes, db, get_org_row, translate_constraint_errors
+from timecard.devices.operations import delete_unlisted_devices
 from timecard.errors import ConflictError, InvalidFieldError
 from timecard.live.changes import record_change
 from timecard.organizations.models import Organization, Site
@@ -68,6 +69,7 @@ def delete_site(org_id: UUID, site_id: UUID) -> None:
     site = get_org_row(Site, org_id, site_id)
     if len(sites) == 1:
         raise ConflictError("last_site", f"Site {site_id} is the organization's only site")
+    delete_unlisted_devices(org_id)
     error = ConflictError("site_in_use", f"Site {site_id} has devices")
     with translate_constraint_errors({"fk_devices_org_id_site_id": error}):
         db.session.delete(site)
