@@ -82,6 +82,28 @@ def create_associate(tenant, **fields):
     return post_created(tenant.client, "/associates", body)
 
 
+def create_job(tenant, **fields):
+    body = {"code": uuid4().hex[:10], "name": "Packing", **fields}
+    return post_created(tenant.client, "/jobs", body)
+
+
+def build_question(**fields):
+    return {"text": "Did you take your breaks?", "type": "yesno", "appliesTo": ["out"], **fields}
+
+
+def create_question(tenant, **fields):
+    return post_created(tenant.client, "/questions", build_question(**fields))
+
+
+def build_shift(associate, **fields):
+    times = {"date": "2026-03-02", "start": "09:00", "end": "17:00"}
+    return {"associateId": associate["id"], **times, **fields}
+
+
+def create_shift(tenant, associate, **fields):
+    return post_created(tenant.client, "/shifts", build_shift(associate, **fields))
+
+
 def create_registration_code(tenant):
     site = tenant.client.get("/sites").json["items"][0]
     return post_created(tenant.client, "/registration-codes", {"siteId": site["id"]})

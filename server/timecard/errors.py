@@ -10,6 +10,8 @@ class ApiError(Exception):
         self.code = code
         self.message = message
         self.field_errors = field_errors
+        # Further keys of the response body, with JSON values.
+        self.details: dict[str, object] = {}
 
 
 class NotFoundError(ApiError):

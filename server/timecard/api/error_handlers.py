@@ -16,8 +16,8 @@ def register_error_handlers(app: Flask) -> None:
 
 
 def build_error_response(error: ApiError) -> Response:
-    details = {"fieldErrors": error.field_errors} if error.field_errors else {}
-    response = jsonify(code=error.code, message=error.message, **details)
+    field_errors = {"fieldErrors": error.field_errors} if error.field_errors else {}
+    response = jsonify(code=error.code, message=error.message, **field_errors, **error.details)
     response.status_code = error.status
     return response
 
