@@ -4,11 +4,12 @@ export const PASSWORD = 'correct horse battery';
 export const TIME_ZONE = 'America/New_York';
 
 /** Returns {get, post, patch, delete}, which resolve to the body or throw on an error status. */
-export function createApiClient(token) {
+export function createApiClient(token, headers = {}) {
   async function sendRequest(method, path, body) {
     const response = await fetch(process.env.E2E_API_URL + path, {
       method,
       headers: {
+        ...headers,
         'Content-Type': 'application/json',
         Authorization: `Bearer ${token}`,
       },
@@ -59,7 +60,10 @@ function buildOrganization({email, password}, {accessToken}) {
       return (await deviceApi.post('/punches/batch', body)).results[0];
     }
 
-    return {deviceId, api: deviceApi, sendPunch};
+    const reportUnsentCount = count =>
+      createApiClient(deviceToken, {'X-Unsent-Count': count}).get('/roster');
+
+    return {deviceId, api: deviceApi, sendPunch, reportUnsentCount};
   }
 
   return {
