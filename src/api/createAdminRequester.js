@@ -29,31 +29,35 @@ export function createAdminRequester(sendRequest, store) {
     return pendingRefresh;
   }
 
-  async function sendWithRefresh(method, path, options) {
-    const token = getSession()?.accessToken;
+  const isCurrentSession = session =>
+    getSession()?.refreshToken === session?.refreshToken;
+
+  async function sendWithRefresh(session, sendWithToken) {
     try {
-      return await sendRequest(method, path, {...options, token});
+      return await sendWithToken(session?.accessToken);
     } catch (error) {
       if (error.code !== 'token_expired') {
         throw error;
       }
-      if (getSession()?.accessToken === token) {
+      if (getSession()?.accessToken === session.accessToken) {
         await refreshAccessToken();
       }
-      return sendRequest(method, path, {
-        ...options,
-        token: getSession()?.accessToken,
-      });
+      // On a kiosk, another administrator may have signed in meanwhile.
+      if (!isCurrentSession(session)) {
+        throw error;
+      }
+      return sendWithToken(getSession().accessToken);
     }
   }
 
   return async function sendAdminRequest(method, path, options) {
-    const refreshToken = getSession()?.refreshToken;
+    const session = getSession();
     try {
-      return await sendWithRefresh(method, path, options);
+      return await sendWithRefresh(session, token =>
+        sendRequest(method, path, {...options, token}),
+      );
     } catch (error) {
-      const isSameSession = getSession()?.refreshToken === refreshToken;
-      if (error.status === 401 && isSameSession) {
+      if (error.status === 401 && isCurrentSession(session)) {
         await store.dispatch(clearSession());
       }
       throw error;
