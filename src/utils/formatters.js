@@ -3,6 +3,9 @@ import 'moment/locale/es';
 
 // Importing a locale makes it the default.
 moment.locale('en');
+// By default, 45 minutes is already "an hour" and 22 hours "a day".
+moment.relativeTimeThreshold('m', 60);
+moment.relativeTimeThreshold('h', 24);
 
 export const DATE_FORMAT = 'YYYY-MM-DD';
 export const TIME_FORMAT = 'HH:mm';
