@@ -1,6 +1,7 @@
 """Builds test data, through the API wherever a route exists."""
 
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from functools import cache
@@ -14,6 +15,7 @@ from werkzeug.security import generate_password_hash
 from timecard.auth.models import AdminUser
 from timecard.auth.operations import create_session
 from timecard.database import db
+from timecard.live.changes import change_committed
 from timecard.organizations.operations import create_organization
 
 PASSWORD = "correct horse battery"
@@ -48,19 +50,47 @@ def create_client(app, token):
     return client
 
 
+def insert_signed_in_admin(org_id, role):
+    """Return the session of a new administrator. The API would hash a password each time."""
+    admin = AdminUser(
+        org_id=org_id, email=build_email(), password_hash=get_password_hash(), role=role
+    )
+    db.session.add(admin)
+    db.session.flush()
+    session = create_session(admin)
+    db.session.commit()
+    return session
+
+
 def create_tenant(app, time_zone=TIME_ZONE):
-    """Create an organization without POST /auth/signup, which hashes a password each time."""
     with app.app_context():
         org_id = create_organization("Riverside Logistics", time_zone).id
-        owner = AdminUser(
-            org_id=org_id, email=build_email(), password_hash=get_password_hash(), role="owner"
-        )
-        db.session.add(owner)
-        db.session.flush()
-        session = create_session(owner)
-        db.session.commit()
+        session = insert_signed_in_admin(org_id, "owner")
     client = create_client(app, session.access_token)
-    return Tenant(app, org_id, owner.email, session.access_token, session.refresh_token, client)
+    email = session.admin.email
+    return Tenant(app, org_id, email, session.access_token, session.refresh_token, client)
+
+
+def create_admin_client(tenant, role):
+    """Return a client of a new administrator, with the attributes email and refresh_client."""
+    with tenant.app.app_context():
+        session = insert_signed_in_admin(tenant.org_id, role)
+    client = create_client(tenant.app, session.access_token)
+    client.email = session.admin.email
+    client.refresh_client = create_client(tenant.app, session.refresh_token)
+    return client
+
+
+def send_login(client, email, password=PASSWORD):
+    return client.post("/auth/login", json={"email": email, "password": password})
+
+
+@contextmanager
+def record_changes():
+    """Yield a list that collects each Change committed inside the block."""
+    changes = []
+    with change_committed.connected_to(lambda change: changes.append(change)):
+        yield changes
 
 
 def post_created(client, path, body):

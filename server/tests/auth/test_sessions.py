@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from tests.factories import PASSWORD, build_email, create_client, get_past_time
+from tests.factories import PASSWORD, build_email, create_client, get_past_time, send_login
 
 
 def build_signup(**fields):
@@ -14,10 +14,6 @@ def build_signup(**fields):
         "password": PASSWORD,
         **fields,
     }
-
-
-def send_login(client, email, password=PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
 
 
 def test_signup_creates_a_first_site(app, client):

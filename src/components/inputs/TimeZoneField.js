@@ -3,6 +3,10 @@ import {useTranslation} from 'react-i18next';
 import moment from 'moment-timezone';
 import {SelectField} from './SelectField';
 
+export function getTimeZoneLabel(zone) {
+  return zone.split('/').pop().replaceAll('_', ' ');
+}
+
 function buildOptions(currentZone) {
   const countryZones = moment.tz
     .countries()
@@ -10,7 +14,7 @@ function buildOptions(currentZone) {
   return [...new Set([currentZone, ...countryZones.sort(), 'UTC'])].map(
     zone => ({
       value: zone,
-      label: zone.split('/').pop().replaceAll('_', ' '),
+      label: getTimeZoneLabel(zone),
       description: zone.split('/')[0],
     }),
   );
