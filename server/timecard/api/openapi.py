@@ -6,7 +6,7 @@ from functools import wraps
 from typing import Any
 
 import click
-from flask import Request, Response, current_app
+from flask import Request, Response, current_app, request
 from flask.cli import with_appcontext
 from pydantic import BaseModel, ValidationError
 from spectree import Response as ResponseSpec
@@ -71,6 +71,42 @@ def declare_response(
     return decorate_view
 
 
+def declare_binary_response(*media_types: str) -> Callable[[View], View]:
+    """Like declare_response, for a view that returns Response(bytes, mimetype=<a media type>)."""
+
+    def decorate_view(view: View) -> View:
+        view.response_media_types = media_types  # type: ignore[attr-defined]
+        return declare_response(200)(view)
+
+    return decorate_view
+
+
+def declare_binary_request(media_type: str) -> Callable[[View], View]:
+    """Require a request body of media_type, which the view reads with request.get_data()."""
+
+    def decorate_view(view: View) -> View:
+        @wraps(view)
+        def validate_media_type(**arguments: Any) -> Any:
+            if request.mimetype != media_type:
+                raise UnsupportedMediaType(
+                    f"Content-Type must be {media_type}, got {request.mimetype!r}"
+                )
+            return view(**arguments)
+
+        validate_media_type.request_media_type = media_type  # type: ignore[attr-defined]
+        return validate_media_type
+
+    return decorate_view
+
+
+def describe_binary_bodies(operation: dict[str, Any], view: View) -> None:
+    content = {"schema": {"type": "string", "format": "binary"}}
+    if media_type := getattr(view, "request_media_type", None):
+        operation["requestBody"] = {"required": True, "content": {media_type: content}}
+    if media_types := getattr(view, "response_media_types", None):
+        operation["responses"]["200"]["content"] = dict.fromkeys(media_types, content)
+
+
 def build_openapi_document() -> dict[str, Any]:
     """Return the OpenAPI document, with the token kind that each route requires."""
     views_by_name = {view.__name__: view for view in current_app.view_functions.values()}
@@ -78,7 +114,9 @@ def build_openapi_document() -> dict[str, Any]:
     security_schemes = document["components"].setdefault("securitySchemes", {})
     for operations in document["paths"].values():
         for operation in operations.values():
-            token_kind = getattr(views_by_name[operation["operationId"]], "token_kind", None)
+            view = views_by_name[operation["operationId"]]
+            describe_binary_bodies(operation, view)
+            token_kind = getattr(view, "token_kind", None)
             if token_kind:
                 security_schemes[f"{token_kind}Token"] = {"type": "http", "scheme": "bearer"}
                 operation["security"] = [{f"{token_kind}Token": []}]
