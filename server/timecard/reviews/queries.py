@@ -1,26 +1,57 @@
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, func, select, tuple_
 from sqlalchemy.orm import joinedload
 
-from timecard.api.pagination import Page, fetch_page
+from timecard.api.pagination import fetch_page
 from timecard.associates.models import Associate
-from timecard.clock import get_day_start
-from timecard.database import get_org_row
+from timecard.clock import get_current_time, get_day_start
+from timecard.database import db, get_org_row
 from timecard.organizations.operations import get_organization
-from timecard.punches.models import Punch
+from timecard.punches.models import IS_ACCEPTED, Punch
 from timecard.reviews.schemas import PunchFilter, PunchQuery
 
+LATEST_FIRST = (Punch.punch_time.desc(), Punch.sequence.desc())
 
-def list_punches(org_id: UUID, query: PunchQuery) -> Page[Punch]:
-    statement = (
+
+def select_punches(*conditions: ColumnElement[bool]) -> Select[Punch]:
+    """Select punches with the relationships that PunchResponse reads."""
+    return (
         select(Punch)
-        .where(*build_punch_conditions(org_id, query))
+        .where(*conditions)
         .options(joinedload(Punch.associate), joinedload(Punch.device), joinedload(Punch.job))
     )
+
+
+def list_punches(org_id: UUID, query: PunchQuery) -> dict[str, Any]:
+    loaded_at = get_current_time()
+    statement = select_punches(*build_punch_conditions(org_id, query))
     sort_columns = (Punch.punch_time, Punch.sequence, Punch.id)
-    return fetch_page(statement, sort_columns, query, descending=True)
+    page = fetch_page(statement, sort_columns, query, descending=True)
+    return {**vars(page), "loaded_at": loaded_at}
+
+
+def count_unreviewed_punches(org_id: UUID, punch_filter: PunchFilter) -> int:
+    conditions = build_punch_conditions(org_id, punch_filter)
+    return db.session.scalars(select(func.count()).where(Punch.needs_review, *conditions)).one()
+
+
+def find_previous_punch(punch: Punch) -> Punch | None:
+    """Return the associate's last accepted punch before punch, in replay order."""
+    statement = select_punches(
+        Punch.associate_id == punch.associate_id,
+        tuple_(Punch.punch_time, Punch.sequence) < (punch.punch_time, punch.sequence),
+        Punch.sequence != punch.sequence,
+        IS_ACCEPTED,
+    )
+    return db.session.scalar(statement.order_by(*LATEST_FIRST).limit(1))
+
+
+def build_version_condition(punch: Punch) -> ColumnElement[bool]:
+    """Match an original punch and all of its corrections, which share its sequence."""
+    return (Punch.associate_id == punch.associate_id) & (Punch.sequence == punch.sequence)
 
 
 def build_punch_conditions(org_id: UUID, punch_filter: PunchFilter) -> list[ColumnElement[bool]]:

@@ -1,15 +1,23 @@
 """The punch bodies that administrators send and receive."""
 
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
+from pydantic import StringConstraints
+
 from timecard.api.pagination import PageQuery, PageResponse
-from timecard.api.schemas import ApiModel, LocalDate
+from timecard.api.schemas import OMITTED, TEXT_PATTERN, ApiModel, Instant, LocalDate
 from timecard.associates.schemas import AssociateSummary
 from timecard.jobs.schemas import JobResponse
+from timecard.organizations.schemas import SiteResponse
 from timecard.punches.schemas import Answer
 from timecard.punches.types import FlagReason, PunchMethod, PunchType, RejectReason
+
+Reason = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=500, pattern=TEXT_PATTERN),
+]
 
 
 class PunchFilter(ApiModel):
@@ -61,4 +69,68 @@ class PunchResponse(ApiModel):
 
 
 class PunchPage(PageResponse[PunchResponse]):
-    pass
+    loaded_at: datetime
+
+
+class PunchAdmin(ApiModel):
+    id: UUID
+    email: str
+
+
+class PunchVersion(PunchResponse):
+    """createdBy is null for a punch that a tablet sent."""
+
+    created_by: PunchAdmin | None
+    reviewed_by: PunchAdmin | None
+
+
+class PunchDetail(PunchVersion):
+    """versions holds the original punch and each correction, earliest first.
+
+    previousPunch is the last accepted punch before this one.
+    """
+
+    site: SiteResponse | None
+    has_photo: bool
+    versions: list[PunchVersion]
+    previous_punch: PunchResponse | None
+
+
+class PunchCorrection(ApiModel):
+    """An omitted punchTime, type or jobId keeps its value."""
+
+    reason: Reason
+    punch_time: Instant = OMITTED
+    type: PunchType = OMITTED
+    job_id: UUID | None = OMITTED
+    voided: bool = False
+
+
+class ManualPunchCreate(ApiModel):
+    reason: Reason
+    associate_id: UUID
+    punch_time: Instant
+    type: PunchType
+    job_id: UUID | None = None
+
+
+class PunchEditQuery(ApiModel):
+    """With dryRun, the response is the same and nothing is stored."""
+
+    dry_run: bool = False
+
+
+class PunchEditResponse(PunchResponse):
+    """newlyRejected holds the other punches that were accepted before this edit."""
+
+    newly_rejected: list[PunchResponse]
+
+
+class BulkPunchReview(PunchFilter):
+    """loadedAt is that of the list's first page. Punches that changed after it are skipped."""
+
+    loaded_at: Instant
+
+
+class ReviewCountResponse(ApiModel):
+    count: int
