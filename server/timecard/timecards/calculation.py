@@ -1,0 +1,115 @@
+"""Computes one associate's hours and exceptions. Every route and export uses this result."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from datetime import date, datetime
+from typing import NamedTuple
+
+from timecard.organizations.models import OvertimeRule
+from timecard.timecards.exceptions import ExceptionItem, find_exceptions
+from timecard.timecards.overtime import PaySegment, PayTotals, classify_segments
+from timecard.timecards.periods import DateRange
+from timecard.timecards.workdays import DaySegment, WorkdayCalendar
+from timecard.timecards.worked_shifts import (
+    TimecardPunch,
+    WorkedShift,
+    build_shifts,
+    list_paid_intervals,
+)
+
+
+class PayRules(NamedTuple):
+    time_zone: str
+    workweek_start_day: int
+    paid_break_max_minutes: int
+    overtime_rule: OvertimeRule
+
+
+@dataclass
+class ComputedHours:
+    """The result for one range. pay_segments and totals hold completed shifts only."""
+
+    calendar: WorkdayCalendar
+    shifts: list[WorkedShift]
+    pay_segments: list[PaySegment]
+    totals: PayTotals
+    exceptions: list[ExceptionItem]
+
+    @property
+    def has_shift_in_progress(self) -> bool:
+        return bool(self.shifts) and self.shifts[-1].status == "in_progress"
+
+    def sum_by_date(self) -> dict[date, PayTotals]:
+        """Return the totals of every date of the range, in order."""
+        dates = self.calendar.dates
+        groups: dict[date, list[PaySegment]] = {
+            local_date: [] for local_date in dates[self.calendar.range_start_index :]
+        }
+        for segment in self.pay_segments:
+            groups[dates[segment[0]]].append(segment)
+        return {key: PayTotals.sum_segments(group) for key, group in groups.items()}
+
+    def sum_by_job(self) -> dict[str | None, PayTotals]:
+        groups = defaultdict(list)
+        for segment in self.pay_segments:
+            groups[segment[1]].append(segment)
+        return {key: PayTotals.sum_segments(group) for key, group in groups.items()}
+
+    def sum_by_date_and_job(self) -> dict[tuple[date, str | None], PayTotals]:
+        groups = defaultdict(list)
+        for segment in self.pay_segments:
+            groups[self.calendar.dates[segment[0]], segment[1]].append(segment)
+        return {key: PayTotals.sum_segments(group) for key, group in groups.items()}
+
+
+class HoursCalculator:
+    """Applies an organization's rules to one date range, as of current_time."""
+
+    def __init__(self, rules: PayRules, date_range: DateRange, current_time: datetime) -> None:
+        self.rules = rules
+        self.date_range = date_range
+        self.current_time = current_time
+        self.calendar = WorkdayCalendar(date_range, rules.time_zone, rules.workweek_start_day)
+
+    def compute_hours(self, punches: Sequence[TimecardPunch]) -> ComputedHours:
+        """punches are in replay order, and hold every shift that overlaps self.calendar whole."""
+        calendar = self.calendar
+        all_shifts = self.build_shifts(punches)
+        segments = self.split_paid_time(item for item in all_shifts if item.status == "completed")
+        pay_segments = [
+            segment
+            for segment in classify_segments(segments, self.rules.overtime_rule)
+            if segment[0] >= calendar.range_start_index
+        ]
+        shifts = [
+            shift
+            for shift in all_shifts
+            if calendar.overlaps_range(shift.start_time, shift.end_time)
+        ]
+        return ComputedHours(
+            calendar=calendar,
+            shifts=shifts,
+            pay_segments=pay_segments,
+            totals=PayTotals.sum_segments(pay_segments),
+            exceptions=find_exceptions(shifts, punches, calendar),
+        )
+
+    def compute_live_seconds(self, punches: Sequence[TimecardPunch]) -> dict[date, int]:
+        """Return the seconds worked on each date of self.calendar, with the shift in progress."""
+        shifts = (item for item in self.build_shifts(punches) if item.status != "missing_clock_out")
+        seconds_by_date = dict.fromkeys(self.calendar.dates, 0)
+        for day_index, _job_id, seconds in self.split_paid_time(shifts):
+            seconds_by_date[self.calendar.dates[day_index]] += seconds
+        return seconds_by_date
+
+    def build_shifts(self, punches: Sequence[TimecardPunch]) -> list[WorkedShift]:
+        return build_shifts(punches, int(self.current_time.timestamp()))
+
+    def split_paid_time(self, shifts: Iterable[WorkedShift]) -> list[DaySegment]:
+        paid_break_max_seconds = self.rules.paid_break_max_minutes * 60
+        return self.calendar.split_at_midnight(
+            interval
+            for shift in shifts
+            for interval in list_paid_intervals(shift, paid_break_max_seconds)
+        )

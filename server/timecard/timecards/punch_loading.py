@@ -1,0 +1,100 @@
+"""Loads the punches that determine the hours of a calendar, however long its shifts are."""
+
+from collections.abc import Sequence
+from datetime import UTC, datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    DateTime,
+    Select,
+    Text,
+    Uuid,
+    bindparam,
+    case,
+    cast,
+    func,
+    literal_column,
+    select,
+    true,
+)
+
+from timecard.database import db
+from timecard.punches.models import IS_ACCEPTED, IS_EFFECTIVE, Punch
+from timecard.timecards.workdays import WorkdayCalendar
+from timecard.timecards.worked_shifts import TimecardPunch
+
+
+def build_punch_statement() -> Select[*tuple[Any, ...]]:
+    """Select (1-based associate index, *TimecardPunch) rows in replay order.
+
+    The interval from :start to :end is widened, for each associate, to the nearest accepted
+    clock-in or clock-out on each side. A shift that crosses either bound is therefore whole.
+    """
+    associates = (
+        func.unnest(bindparam("associate_ids", type_=ARRAY(Uuid)))
+        .table_valued("id", with_ordinality="index")
+        .render_derived("associate")
+    )
+    start, end = (bindparam(name, type_=DateTime(timezone=True)) for name in ("start", "end"))
+    shift_bounds = (
+        select(Punch.punch_time)
+        .where(Punch.associate_id == associates.c.id, Punch.type.in_(["in", "out"]), IS_ACCEPTED)
+        .correlate(associates)
+        .limit(1)
+    )
+    previous_bound = shift_bounds.where(Punch.punch_time < start).order_by(Punch.punch_time.desc())
+    next_bound = shift_bounds.where(Punch.punch_time >= end).order_by(Punch.punch_time)
+    # ORDER BY keeps PostgreSQL from flattening the subquery, so each associate is one index scan.
+    punches = (
+        select(Punch.__table__)
+        .where(
+            Punch.associate_id == associates.c.id,
+            Punch.punch_time >= func.coalesce(previous_bound.scalar_subquery(), start),
+            Punch.punch_time
+            <= func.coalesce(next_bound.scalar_subquery(), literal_column("'infinity'")),
+            IS_EFFECTIVE,
+        )
+        .order_by(Punch.punch_time)
+        .correlate(associates)
+        .lateral("punch")
+    )
+    punch = punches.c
+    return (
+        select(
+            associates.c["index"],
+            cast(punch.id, Text),
+            punch.type,
+            cast(func.floor(func.date_part("epoch", punch.punch_time)), BigInteger),
+            cast(punch.job_id, Text),
+            punch.max_shift_hours,
+            punch.reject_reason.is_(None),
+            punch.reviewed_at.is_not(None),
+            case(
+                (punch.flag_reasons.any_() == "self_reported", "self_reported"),
+                (punch.flag_reasons.any_() == "clock_skew", "clock_skew"),
+            ),
+        )
+        .join_from(associates, punches, true())
+        .order_by(associates.c["index"], punch.punch_time, punch.sequence)
+    )
+
+
+SELECT_PUNCHES = build_punch_statement()
+
+
+def load_punches(
+    associate_ids: Sequence[UUID], calendar: WorkdayCalendar
+) -> list[list[TimecardPunch]]:
+    """Return one list for each of associate_ids, which the caller has limited to one org_id."""
+    parameters = {
+        "associate_ids": list(associate_ids),
+        "start": datetime.fromtimestamp(calendar.start_time, UTC),
+        "end": datetime.fromtimestamp(calendar.end_time, UTC),
+    }
+    punch_lists: list[list[TimecardPunch]] = [[] for _ in associate_ids]
+    for row in db.session.connection().execute(SELECT_PUNCHES, parameters).all():
+        punch_lists[row[0] - 1].append(TimecardPunch._make(row[1:]))
+    return punch_lists
