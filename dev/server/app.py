@@ -7,8 +7,14 @@ from timecard.app import create_app
 
 
 def create_development_app() -> Flask:
-    # End-to-end tests create many organizations from one address.
-    app = create_app(overrides={"HTTPS_REQUIRED": False, "RATE_LIMIT_MULTIPLIER": 100})
+    app = create_app(
+        overrides={
+            "HTTPS_REQUIRED": False,
+            "MAIL_USE_TLS": False,
+            # End-to-end tests create many organizations from one address.
+            "RATE_LIMIT_MULTIPLIER": 100,
+        }
+    )
     CORS(
         app,
         origins=r"^http://(127\.0\.0\.1|localhost):\d+$",

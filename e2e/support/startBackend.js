@@ -43,7 +43,12 @@ async function startBackend() {
   const pythonPath = settings.getPythonPath();
   const processOptions = {
     cwd: settings.ROOT_DIRECTORY,
-    env: {...settings.buildServerEnvironment(options), LOG_LEVEL: 'WARNING'},
+    env: {
+      ...settings.buildServerEnvironment(options),
+      LOG_LEVEL: 'WARNING',
+      // CI containers run as root, which Celery reports at every start.
+      PYTHONWARNINGS: "ignore:You're running the worker with superuser",
+    },
   };
 
   async function runPythonModule(...moduleArguments) {

@@ -6,6 +6,7 @@ import pytest
 from flask_migrate import upgrade
 from sqlalchemy import create_engine, delete, text
 
+from tests.background_fixtures import celery, run_queued_tasks, smtp_server  # noqa: F401
 from tests.factories import create_associate, create_tenant, register_device
 from timecard.app import create_app
 from timecard.auth.models import RateLimitCounter

@@ -6,6 +6,7 @@ from typing import Any
 
 from flask import Flask
 from flask_compress import Compress
+from flask_mail import Mail
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 from werkzeug.utils import import_string
@@ -14,6 +15,7 @@ from timecard.api.error_handlers import register_error_handlers
 from timecard.api.hooks import register_request_hooks
 from timecard.api.openapi import print_openapi_document
 from timecard.auth.tokens import jwt_manager
+from timecard.background.celery_app import register_celery
 from timecard.config import Environment, build_flask_config
 from timecard.database import db
 
@@ -32,6 +34,8 @@ def create_app(
     Migrate(app, db, directory=str(MIGRATION_DIRECTORY))
     jwt_manager.init_app(app)
     Compress(app)
+    Mail(app)
+    register_celery(app)
     register_request_hooks(app)
     register_error_handlers(app)
     for path in sorted(PACKAGE_DIRECTORY.glob("*/routes.py")):

@@ -20,10 +20,40 @@ class Environment(BaseSettings):
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     signup_enabled: bool = True
     trusted_proxy_count: int = Field(default=1, ge=0)
+    celery_broker_url: str | None = None
+    mail_server: str = "localhost"
+    mail_port: int = Field(default=587, ge=1, le=65535)
+    mail_use_ssl: bool = False
+    mail_username: str | None = None
+    mail_password: str = ""
+    mail_default_sender: str = "Workforce Timecard <timecard@localhost>"
+    mail_timeout_seconds: float = Field(default=15, gt=0)
 
 
 def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def build_celery_config(environment: Environment) -> dict[str, Any]:
+    database_url = parse_database_url(environment.database_url)
+    database_broker = {
+        "broker_url": f"sqla+{database_url.render_as_string(hide_password=False)}",
+        "broker_transport_options": {"pool_pre_ping": True, "connect_args": {"connect_timeout": 5}},
+    }
+    broker_url = environment.celery_broker_url
+    return {
+        **({"broker_url": broker_url} if broker_url else database_broker),
+        "broker_connection_max_retries": None,
+        "task_ignore_result": True,
+        # Tasks mostly wait for SMTP or PostgreSQL, and a forked pool would inherit connections.
+        "worker_pool": "threads",
+        "worker_concurrency": 4,
+        # Remote control needs fanout, which the PostgreSQL broker lacks.
+        "worker_enable_remote_control": False,
+        "worker_hijack_root_logger": False,
+        # Every schedule is an interval, so beat needs no state file.
+        "beat_scheduler": "celery.beat:Scheduler",
+    }
 
 
 def build_flask_config(environment: Environment) -> dict[str, Any]:
@@ -40,7 +70,10 @@ def build_flask_config(environment: Environment) -> dict[str, Any]:
         "COMPRESS_ALGORITHM": "gzip",
         "COMPRESS_LEVEL": 1,
         "COMPRESS_MIN_SIZE": 2048,
-        # No environment variable changes these two; only create_app's overrides do.
+        "CELERY": build_celery_config(environment),
+        "MAIL_SUPPRESS_SEND": False,
+        # No environment variable relaxes these three; only create_app's overrides do.
+        "MAIL_USE_TLS": not environment.mail_use_ssl,
         "HTTPS_REQUIRED": True,
         "RATE_LIMIT_MULTIPLIER": 1,
     }

@@ -1,0 +1,15 @@
+"""gunicorn's settings. Command-line options and GUNICORN_CMD_ARGS override them."""
+
+import os
+
+wsgi_app = "timecard.app:create_app()"
+# The application trusts X-Forwarded-* headers, so only the TLS proxy may reach this address.
+bind = "127.0.0.1:8000"
+workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
+worker_class = "gevent"
+# Each connected tablet holds one websocket.
+worker_connections = 4000
+# Longer than the proxy's idle timeout, so that the proxy never reuses a closed connection.
+keepalive = 75
+graceful_timeout = 15
+control_socket_disable = True
