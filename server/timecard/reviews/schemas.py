@@ -55,6 +55,7 @@ class PunchResponse(ApiModel):
     device_time: datetime | None
     clock_offset_ms: int
     server_time: datetime
+    min_break_minutes: int
     answers: list[Answer]
     flagged: bool
     flag_reasons: list[FlagReason]
