@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#040B11</color>
+</resources>
