@@ -23,5 +23,5 @@ const alias = Object.fromEntries(
 
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: [['module-resolver', {alias}]],
+  plugins: [['module-resolver', {alias}], './scripts/inlineApiUrl'],
 };
