@@ -30,14 +30,14 @@ def create_admin(org_id: UUID, email: str, password: str, role: AdminRole) -> Ad
     return admin
 
 
-def find_admin_by_email(email: str) -> AdminUser | None:
-    return db.session.scalar(
-        select(AdminUser).where(AdminUser.email == email, AdminUser.removed_at.is_(None))
-    )
+def find_admin_by_email(email: str, *, lock: bool = False) -> AdminUser | None:
+    statement = select(AdminUser).where(AdminUser.email == email, AdminUser.removed_at.is_(None))
+    return db.session.scalar(statement.with_for_update(key_share=True) if lock else statement)
 
 
 def verify_credentials(email: str, password: str) -> AdminUser:
-    admin = find_admin_by_email(email)
+    # Without the lock, a sign-in during a password change would leave a session unrevoked.
+    admin = find_admin_by_email(email, lock=True)
     # Hashing for an unknown email too keeps the response time from revealing accounts.
     is_match = check_password_hash(admin.password_hash if admin else get_dummy_hash(), password)
     if admin is None or not is_match:
@@ -63,3 +63,12 @@ def create_session(admin: AdminUser) -> SessionResponse:
 def revoke_session(org_id: UUID, session_id: UUID) -> None:
     db.session.execute(delete(AdminSession).where(AdminSession.id == session_id))
     record_change(org_id, "admins")
+
+
+def revoke_admin_sessions(admin: AdminUser, kept_session_id: UUID | None = None) -> None:
+    db.session.execute(
+        delete(AdminSession).where(
+            AdminSession.admin_id == admin.id, AdminSession.id.is_distinct_from(kept_session_id)
+        )
+    )
+    record_change(admin.org_id, "admins")

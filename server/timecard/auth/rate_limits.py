@@ -5,7 +5,7 @@ from datetime import timedelta
 from hashlib import sha256
 
 from flask import current_app
-from sqlalchemy import case, update
+from sqlalchemy import case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 
 from timecard.auth.models import RateLimitCounter
@@ -57,6 +57,11 @@ class RateLimit:
             update(RateLimitCounter)
             .where(RateLimitCounter.key_hash == self.hash_key(subject))
             .values(attempt_count=RateLimitCounter.attempt_count - 1)
+        )
+
+    def clear_attempts(self, subject: object) -> None:
+        db.session.execute(
+            delete(RateLimitCounter).where(RateLimitCounter.key_hash == self.hash_key(subject))
         )
 
     def hash_key(self, subject: object) -> str:
