@@ -1,0 +1,66 @@
+import re
+from collections.abc import Iterator
+from contextlib import closing
+from io import BytesIO
+from typing import Any
+from zipfile import ZipFile
+
+from openpyxl import load_workbook
+
+from timecard.errors import ApiError
+from timecard.imports import limits
+from timecard.imports.headers import find_header
+from timecard.imports.tables import Table, collect_data_rows
+
+LAST_SHEET_ROW_NUMBER = 1_048_576
+# A spreadsheet keeps 15 digits of a number and replaces the rest with zeros.
+MIN_ROUNDED_NUMBER = 10**15
+
+
+def read_xlsx_table(content: bytes) -> Table | None:
+    """Read the first visible sheet that has a header, or return None if none has."""
+    try:
+        validate_archive_size(content)
+        with closing(load_workbook(BytesIO(content), read_only=True, data_only=True)) as workbook:
+            sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
+            for sheet in sheets:
+                if header := find_header(read_rows(sheet, limits.MAX_COLUMN_COUNT)):
+                    rows = collect_data_rows(read_rows(sheet, len(header.titles)), header)
+                    return Table(header, rows, sheet.title if len(sheets) > 1 else None)
+    except ApiError:
+        raise
+    # openpyxl has no exception type of its own for a damaged workbook.
+    except Exception as error:
+        message = f"file is not a readable XLSX workbook: {type(error).__name__}"
+        raise limits.InvalidFileError("import_unreadable", message) from None
+    return None
+
+
+def validate_archive_size(content: bytes) -> None:
+    """Refuse an oversized workbook before openpyxl spends seconds on parsing it."""
+    with ZipFile(BytesIO(content)) as archive:
+        if sum(member.file_size for member in archive.infolist()) > limits.MAX_UNPACKED_BYTES:
+            raise limits.FileTooLargeError
+        for name in archive.namelist():
+            row_count = archive.read(name).count(b"</row>")
+            if row_count > limits.MAX_ROW_COUNT + limits.MAX_HEADER_ROW_NUMBER:
+                raise limits.TooManyRowsError
+
+
+def read_rows(sheet: Any, column_count: int) -> Iterator[list[str]]:
+    # Explicit bounds override the sheet's stored dimensions, which some programs get wrong.
+    for cells in sheet.iter_rows(max_row=LAST_SHEET_ROW_NUMBER, max_col=column_count):
+        yield [format_cell(cell) for cell in cells]
+
+
+def format_cell(cell: Any) -> str:
+    """Return the cell's text, with the leading zeros of a number format such as 000000."""
+    value = cell.value
+    if value is None:
+        return ""
+    if type(value) not in (int, float) or value % 1:
+        return str(value)
+    if value >= MIN_ROUNDED_NUMBER:
+        return f"{value:.5E}"
+    zeros = re.fullmatch("(0+)(;.*)?", cell.number_format)
+    return str(int(value)).zfill(len(zeros[1]) if zeros else 0)
