@@ -10,6 +10,7 @@ from tests.factories import (
     create_shift,
     run_concurrently,
 )
+from tests.shifts.helpers import list_dates
 
 
 def post_shift(tenant, associate, **fields):
@@ -18,11 +19,6 @@ def post_shift(tenant, associate, **fields):
 
 def patch_shift(tenant, shift, **changes):
     return tenant.client.patch(f"/shifts/{shift['id']}", json=changes)
-
-
-def list_dates(tenant, **query):
-    items = tenant.client.get("/shifts", query_string=query).json["items"]
-    return [shift["date"] for shift in items]
 
 
 def test_times_are_returned_as_hours_and_minutes(tenant, associate):
@@ -131,3 +127,20 @@ def test_deleted_shift_leaves_the_list(tenant, associate):
     tenant.client.delete(f"/shifts/{shift['id']}")
 
     assert list_dates(tenant) == []
+
+
+def test_list_pages_by_start_and_then_by_name(tenant):
+    for name, start in (("Cy", "09:00"), ("Al", "10:00"), ("Bo", "09:00")):
+        create_shift(tenant, create_associate(tenant, displayName=name), start=start)
+    cursor = tenant.client.get("/shifts?limit=1").json["nextCursor"]
+
+    items = tenant.client.get("/shifts", query_string={"cursor": cursor}).json["items"]
+
+    assert [shift["associate"]["displayName"] for shift in items] == ["Cy", "Al"]
+
+
+def test_list_searches_by_associate_name(tenant, associate):
+    create_shift(tenant, associate, date="2026-03-02")
+    create_shift(tenant, create_associate(tenant, displayName="Jon Weber"), date="2026-03-03")
+
+    assert list_dates(tenant, search="weber") == ["2026-03-03"]

@@ -41,3 +41,8 @@ class Shift(OrgScopedModel):
 
     associate: Mapped[Associate] = relationship(viewonly=True)
     job: Mapped[Job | None] = relationship(viewonly=True)
+
+    @property
+    def sort_name(self) -> str:
+        """The associate's sort_name, which is part of the shift list's cursor."""
+        return self.associate.sort_name

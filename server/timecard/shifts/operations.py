@@ -1,7 +1,7 @@
 """Each write takes the organization's shift lock, so its overlap check holds until commit."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -13,9 +13,10 @@ from timecard.jobs.models import Job
 from timecard.live.changes import record_change
 from timecard.locks import lock_resource
 from timecard.shifts.models import Shift
-from timecard.shifts.schemas import ShiftCreate, ShiftTimes, ShiftUpdate
+from timecard.shifts.schemas import ShiftCreate, ShiftSeriesCreate, ShiftTimes, ShiftUpdate
 
 ONE_DAY = timedelta(days=1)
+MAX_SERIES_DAY_COUNT = 26 * 7
 
 
 class ShiftOverlapError(ConflictError):
@@ -31,11 +32,28 @@ class ShiftOverlapError(ConflictError):
 
 
 def create_shift(org_id: UUID, request: ShiftCreate) -> Shift:
+    return create_shifts(org_id, request, [request.date])[0]
+
+
+def create_shift_series(org_id: UUID, request: ShiftSeriesCreate) -> list[Shift]:
+    day_count = (request.until_date - request.date).days + 1
+    if not 1 <= day_count <= MAX_SERIES_DAY_COUNT:
+        message = f"must be 0 to {MAX_SERIES_DAY_COUNT - 1} days after date, got {day_count - 1}"
+        raise InvalidFieldError({"untilDate": message})
+    all_dates = (request.date + index * ONE_DAY for index in range(day_count))
+    dates = [day for day in all_dates if day.isoweekday() % 7 in request.weekdays]
+    if not dates:
+        raise InvalidFieldError({"weekdays": "must match a day from date to untilDate"})
+    return create_shifts(org_id, request, dates)
+
+
+def create_shifts(org_id: UUID, request: ShiftCreate, dates: Sequence[date]) -> list[Shift]:
     lock_resource(org_id, "shifts")
     validate_references(org_id, request.associate_id, request.job_id)
-    shift = Shift(org_id=org_id, **request.get_set_values())
-    save_shifts([shift])
-    return shift
+    values = request.model_dump(include={"associate_id", "start", "end", "job_id"}, by_alias=False)
+    shifts = [Shift(org_id=org_id, date=day, **values) for day in dates]
+    save_shifts(shifts)
+    return shifts
 
 
 def update_shift(org_id: UUID, shift_id: UUID, changes: ShiftUpdate) -> Shift:

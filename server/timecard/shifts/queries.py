@@ -2,23 +2,27 @@ from collections.abc import Sequence
 from datetime import datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import ColumnElement, or_, select, tuple_
+from sqlalchemy.orm import contains_eager, joinedload
 
-from timecard.api.pagination import Page, fetch_page
+from timecard.api.pagination import Page, SortColumns, decode_cursor, fetch_page
 from timecard.associates.models import Associate
+from timecard.associates.operations import build_search_condition
 from timecard.clock import get_current_time, get_local_date
 from timecard.database import db, get_org_row
 from timecard.organizations.operations import get_organization
 from timecard.shifts.models import Shift
-from timecard.shifts.schemas import ShiftQuery
+from timecard.shifts.schemas import ShiftQuery, WeekScheduleQuery
+
+SHIFT_SORT_COLUMNS: SortColumns = [Shift.date, Shift.start, Associate.sort_name, Shift.id]
 
 
 def list_shifts(org_id: UUID, query: ShiftQuery) -> Page[Shift]:
     statement = (
         select(Shift)
-        .where(Shift.org_id == org_id)
-        .options(joinedload(Shift.associate), joinedload(Shift.job))
+        .join(Shift.associate)
+        .where(Shift.org_id == org_id, build_search_condition(query.search))
+        .options(contains_eager(Shift.associate), joinedload(Shift.job))
     )
     if query.associate_id:
         get_org_row(Associate, org_id, query.associate_id)
@@ -27,20 +31,51 @@ def list_shifts(org_id: UUID, query: ShiftQuery) -> Page[Shift]:
         statement = statement.where(Shift.date >= query.range_start)
     if query.range_end:
         statement = statement.where(Shift.date <= query.range_end)
-    return fetch_page(statement, [Shift.date, Shift.start, Shift.id], query)
+    if query.cursor:
+        # The whole sort key spans two tables, so only this prefix of it can use an index.
+        cursor_date, cursor_start, *_ = decode_cursor(query.cursor, SHIFT_SORT_COLUMNS)
+        statement = statement.where(tuple_(Shift.date, Shift.start) >= (cursor_date, cursor_start))
+    return fetch_page(statement, SHIFT_SORT_COLUMNS, query)
+
+
+def list_week_schedules(org_id: UUID, query: WeekScheduleQuery) -> Page[dict[str, object]]:
+    """Return active associates, and inactive ones who have a shift that week, with the shifts."""
+    is_in_week = Shift.date.between(query.week_start, query.week_start + timedelta(days=6))
+    # PostgreSQL would evaluate EXISTS by hashing the whole week; LIMIT keeps it an index lookup.
+    any_shift = select(Shift.id).where(Shift.associate_id == Associate.id, is_in_week).limit(1)
+    statement = select(Associate).where(
+        Associate.org_id == org_id,
+        or_(Associate.active, any_shift.scalar_subquery().is_not(None)),
+        build_search_condition(query.search),
+    )
+    page = fetch_page(statement, [Associate.sort_name, Associate.id], query)
+    shifts_by_associate: dict[UUID, list[Shift]] = {associate.id: [] for associate in page.items}
+    for shift in fetch_shifts(Shift.associate_id.in_(shifts_by_associate), is_in_week):
+        shifts_by_associate[shift.associate_id].append(shift)
+    schedules: list[dict[str, object]] = [
+        {
+            "id": associate.id,
+            "display_name": associate.display_name,
+            "badge_id": associate.badge_id,
+            "active": associate.active,
+            "shifts": shifts_by_associate[associate.id],
+        }
+        for associate in page.items
+    ]
+    return Page(schedules, page.next_cursor)
 
 
 def list_upcoming_shifts(org_id: UUID, associate_id: UUID, day_count: int) -> Sequence[Shift]:
     """Return the shifts that intersect day_count local days from today, with `job` loaded."""
     get_org_row(Associate, org_id, associate_id)
     today = get_local_date(get_current_time(), get_organization(org_id).time_zone)
-    return db.session.scalars(
-        select(Shift)
-        .where(
-            Shift.associate_id == associate_id,
-            Shift.date.between(today - timedelta(days=1), today + timedelta(days=day_count - 1)),
-            Shift.local_end > datetime.combine(today, time.min),
-        )
-        .options(joinedload(Shift.job))
-        .order_by(Shift.local_start)
-    ).all()
+    return fetch_shifts(
+        Shift.associate_id == associate_id,
+        Shift.date.between(today - timedelta(days=1), today + timedelta(days=day_count - 1)),
+        Shift.local_end > datetime.combine(today, time.min),
+    )
+
+
+def fetch_shifts(*conditions: ColumnElement[bool]) -> Sequence[Shift]:
+    statement = select(Shift).where(*conditions).options(joinedload(Shift.job))
+    return db.session.scalars(statement.order_by(Shift.local_start)).all()

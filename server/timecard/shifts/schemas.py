@@ -1,12 +1,12 @@
 import datetime
 import re
-from typing import Annotated
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import BeforeValidator, Field, PlainSerializer, WithJsonSchema
 
 from timecard.api.pagination import PageQuery, PageResponse
-from timecard.api.schemas import OMITTED, ApiModel, LocalDate
+from timecard.api.schemas import OMITTED, ApiModel, LocalDate, SearchText
 from timecard.associates.schemas import AssociateSummary
 from timecard.jobs.schemas import JobResponse
 
@@ -37,6 +37,13 @@ class ShiftCreate(ApiModel):
     job_id: UUID | None = None
 
 
+class ShiftSeriesCreate(ShiftCreate):
+    """A shift on each of `weekdays` (0 is Sunday) from `date` to `untilDate`, inclusive."""
+
+    weekdays: list[Annotated[int, Field(ge=0, le=6)]] = Field(min_length=1, max_length=7)
+    until_date: LocalDate
+
+
 class ShiftUpdate(ApiModel):
     associate_id: UUID = OMITTED
     date: LocalDate = OMITTED
@@ -51,6 +58,18 @@ class ShiftQuery(PageQuery):
     associate_id: UUID | None = None
     range_start: LocalDate | None = None
     range_end: LocalDate | None = None
+    search: SearchText | None = None
+
+
+class WeekScheduleQuery(PageQuery):
+    week_start: LocalDate
+    search: SearchText | None = None
+
+
+class WeekCopyCreate(ApiModel):
+    """Copies the seven days before weekStart to the seven days from it."""
+
+    week_start: LocalDate
 
 
 class ScheduleQuery(ApiModel):
@@ -80,3 +99,35 @@ class ShiftPage(PageResponse[ShiftResponse]):
 
 class ScheduleResponse(ApiModel):
     items: list[ScheduledShift]
+
+
+class ShiftSeriesResponse(ApiModel):
+    created_count: int
+
+
+class WeekSchedule(AssociateSummary):
+    active: bool
+    shifts: list[ScheduledShift]
+
+
+class WeekSchedulePage(PageResponse[WeekSchedule]):
+    pass
+
+
+class SkippedShift(ShiftTimes):
+    """`date` is the date that the copy would have had."""
+
+    display_name: str
+    reason: Literal["overlap", "associate_inactive", "job_inactive"]
+
+
+class WeekCopyResponse(ApiModel):
+    """existingCount counts shifts that the week already had with the same date and times.
+
+    skippedShifts holds the first 200 of the skippedCount others that were not copied.
+    """
+
+    copied_count: int
+    existing_count: int
+    skipped_count: int
+    skipped_shifts: list[SkippedShift]
