@@ -1,6 +1,7 @@
+import {ActivityIndicator} from 'react-native';
 import {Icon} from '@components/display/Icon';
 import {RADII, SIZES} from '@constants/theme';
-import {createStyleHook} from '@providers/ThemeProvider';
+import {createStyleHook, useTheme} from '@providers/ThemeProvider';
 import {Touchable} from './Touchable';
 
 export function IconButton({
@@ -9,26 +10,33 @@ export function IconButton({
   color = 'text',
   size = SIZES.touchTarget,
   isFilled,
+  isLoading = false,
   disabled,
   ...touchableProps
 }) {
   const styles = useStyles();
+  const {colors} = useTheme();
   const enabledColor = isFilled ? 'onPrimary' : color;
   return (
     <Touchable
       aria-label={label}
-      disabled={disabled}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
       style={[
         styles.button,
         isFilled && styles.filled,
         {width: size, height: size},
       ]}
       {...touchableProps}>
-      <Icon
-        name={icon}
-        size={Math.round(size * 0.55)}
-        color={disabled ? 'disabledText' : enabledColor}
-      />
+      {isLoading ? (
+        <ActivityIndicator color={colors[enabledColor]} />
+      ) : (
+        <Icon
+          name={icon}
+          size={Math.round(size * 0.55)}
+          color={disabled ? 'disabledText' : enabledColor}
+        />
+      )}
     </Touchable>
   );
 }
