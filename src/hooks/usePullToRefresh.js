@@ -10,5 +10,5 @@ export function usePullToRefresh(query) {
     setRefreshing(false);
   }
 
-  return {refreshing, onRefresh};
+  return query?.refetch ? {refreshing, onRefresh} : {};
 }

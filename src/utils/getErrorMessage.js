@@ -1,4 +1,6 @@
-/** Returns the user's words for an ApiError's code. */
+/** Returns the user's words for an ApiError's code, filled in with its details. */
 export function getErrorMessage(t, error) {
-  return t([`errors.${error.code}`, 'errors.unknown']);
+  return t([`errors.${error.code}`, 'errors.unknown'], {
+    replace: error.details,
+  });
 }
