@@ -13,6 +13,7 @@ import {ScrollContent} from './ScrollContent';
 export function FormScreen({
   form,
   submitLabel,
+  submitVariant,
   isClosing,
   maxWidth = SIZES.form,
   children,
@@ -30,6 +31,7 @@ export function FormScreen({
           )}
           <Button
             label={submitLabel ?? t('common.save')}
+            variant={submitVariant}
             isLoading={form.isSubmitting}
             onPress={form.submitForm}
           />
