@@ -1,19 +1,20 @@
+import {Buffer} from 'buffer';
 import {randomUUID} from 'crypto';
 
 export const PASSWORD = 'correct horse battery';
 export const TIME_ZONE = 'America/New_York';
 
-/** Returns {get, post, patch, delete}, which resolve to the body or throw on an error status. */
+/** Returns {get, post, put, patch, delete}, which resolve to the body or throw on an error status. */
 export function createApiClient(token, headers = {}) {
   async function sendRequest(method, path, body) {
     const response = await fetch(process.env.E2E_API_URL + path, {
       method,
       headers: {
-        ...headers,
         'Content-Type': 'application/json',
+        ...headers,
         Authorization: `Bearer ${token}`,
       },
-      body: body && JSON.stringify(body),
+      body: Buffer.isBuffer(body) ? body : body && JSON.stringify(body),
     });
     const text = await response.text();
     if (!response.ok) {
@@ -25,6 +26,7 @@ export function createApiClient(token, headers = {}) {
   return {
     get: path => sendRequest('GET', path),
     post: (path, body) => sendRequest('POST', path, body),
+    put: (path, body) => sendRequest('PUT', path, body),
     patch: (path, body) => sendRequest('PATCH', path, body),
     delete: path => sendRequest('DELETE', path),
   };
@@ -63,7 +65,13 @@ function buildOrganization({email, password}, {accessToken}) {
     const reportUnsentCount = count =>
       createApiClient(deviceToken, {'X-Unsent-Count': count}).get('/roster');
 
-    return {deviceId, api: deviceApi, sendPunch, reportUnsentCount};
+    const sendPhoto = (punch, jpeg) =>
+      createApiClient(deviceToken, {'Content-Type': 'image/jpeg'}).put(
+        `/punches/${punch.id}/photo`,
+        jpeg,
+      );
+
+    return {deviceId, api: deviceApi, sendPunch, sendPhoto, reportUnsentCount};
   }
 
   return {
