@@ -3,7 +3,7 @@
 from datetime import UTC, date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from tests.factories import TIME_ZONE, build_punch
+from tests.factories import TIME_ZONE, build_punch, post_created
 
 HOUR = 3600
 # Sunday to Saturday.
@@ -71,3 +71,21 @@ def get_daily_hours(timecard):
 
 def get_exception_types(timecard):
     return [exception["type"] for exception in timecard["exceptions"]]
+
+
+def list_timecards(tenant, date_range=WEEK, **query):
+    return tenant.client.get("/timecards", query_string=date_range | query).json
+
+
+def get_summary(tenant, date_range=WEEK):
+    return tenant.client.get("/timecard-summary", query_string=date_range).json
+
+
+def approve_timecard(tenant, timecard):
+    """Send the range and totals of timecard, as the screen does."""
+    return tenant.client.post(f"/timecards/{timecard['associateId']}/approve", json=timecard)
+
+
+def correct_punch(tenant, punch_id, **changes):
+    body = {"reason": "Confirmed by the supervisor", **changes}
+    return post_created(tenant.client, f"/punches/{punch_id}/corrections", body)

@@ -71,6 +71,8 @@ class HoursCalculator:
         self.date_range = date_range
         self.current_time = current_time
         self.calendar = WorkdayCalendar(date_range, rules.time_zone, rules.workweek_start_day)
+        self.has_range_ended = current_time.timestamp() >= self.calendar.end_time
+        self.paid_break_max_seconds = rules.paid_break_max_minutes * 60
 
     def compute_hours(self, punches: Sequence[TimecardPunch]) -> ComputedHours:
         """punches are in replay order, and hold every shift that overlaps self.calendar whole."""
@@ -103,13 +105,16 @@ class HoursCalculator:
             seconds_by_date[self.calendar.dates[day_index]] += seconds
         return seconds_by_date
 
+    def compute_unpaid_break_seconds(self, shift: WorkedShift) -> int:
+        intervals = list_paid_intervals(shift, self.paid_break_max_seconds)
+        return shift.end_time - shift.start_time - sum(end - start for start, end, _ in intervals)
+
     def build_shifts(self, punches: Sequence[TimecardPunch]) -> list[WorkedShift]:
         return build_shifts(punches, int(self.current_time.timestamp()))
 
     def split_paid_time(self, shifts: Iterable[WorkedShift]) -> list[DaySegment]:
-        paid_break_max_seconds = self.rules.paid_break_max_minutes * 60
         return self.calendar.split_at_midnight(
             interval
             for shift in shifts
-            for interval in list_paid_intervals(shift, paid_break_max_seconds)
+            for interval in list_paid_intervals(shift, self.paid_break_max_seconds)
         )

@@ -1,0 +1,155 @@
+"""Combines associates, their computed hours and their approvals into timecards."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, any_, exists, or_, select
+from sqlalchemy.orm import joinedload, load_only
+
+from timecard.api.pagination import Page, PageQuery, encode_cursor, fetch_page
+from timecard.associates.models import Associate
+from timecard.associates.operations import build_search_condition, get_associate
+from timecard.database import db
+from timecard.timecards.calculation import ComputedHours, HoursCalculator
+from timecard.timecards.models import TimecardApproval
+from timecard.timecards.periods import DateRange
+from timecard.timecards.punch_loading import load_punches
+from timecard.timecards.schemas import ApprovalStatus, TimecardQuery
+
+SORT_COLUMNS = (Associate.sort_name, Associate.id)
+# Bounds memory, and the CPU time between the queries at which a gevent worker serves others.
+ASSOCIATE_DAYS_PER_BATCH = 1400
+ASSOCIATE_PAGE_SIZE = 100
+
+
+@dataclass
+class Timecard:
+    associate: Associate
+    hours: ComputedHours
+    approval: TimecardApproval | None
+
+    @property
+    def approval_status(self) -> ApprovalStatus:
+        if self.approval:
+            return "approved" if self.approval.totals == self.hours.totals else "changed"
+        return "unapproved" if self.hours.shifts or self.hours.exceptions else "empty"
+
+    @property
+    def needs_approval(self) -> bool:
+        return self.approval_status in ("unapproved", "changed")
+
+    @property
+    def is_listed(self) -> bool:
+        return self.associate.active or self.approval_status != "empty"
+
+
+def build_approval_conditions(date_range: DateRange) -> list[ColumnElement[bool]]:
+    return [
+        TimecardApproval.range_start == date_range.start,
+        TimecardApproval.range_end == date_range.end,
+        TimecardApproval.revoked_at.is_(None),
+    ]
+
+
+def select_candidates(org_id: UUID, calculator: HoursCalculator) -> Select[Associate]:
+    """Select the associates, except inactive ones whose timecard is certain to be empty."""
+    range_start_time = datetime.fromtimestamp(calculator.calendar.range_start_time, UTC)
+    has_approval = exists().where(
+        TimecardApproval.associate_id == Associate.id,
+        *build_approval_conditions(calculator.date_range),
+    )
+    return (
+        select(Associate)
+        .where(
+            Associate.org_id == org_id,
+            or_(
+                Associate.active,
+                Associate.status != "off",
+                Associate.replayed_until >= range_start_time,
+                has_approval,
+            ),
+        )
+        .options(
+            load_only(
+                Associate.display_name,
+                Associate.sort_name,
+                Associate.badge_id,
+                Associate.payroll_id,
+                Associate.active,
+            )
+        )
+    )
+
+
+def list_candidates(
+    org_id: UUID, calculator: HoursCalculator, associate_id: UUID | None = None
+) -> Sequence[Associate]:
+    """Load all of them in one query, so that a concurrent rename cannot skip or repeat one."""
+    if associate_id:
+        return [get_associate(org_id, associate_id)]
+    return db.session.scalars(select_candidates(org_id, calculator).order_by(*SORT_COLUMNS)).all()
+
+
+def split_into_batches(
+    associates: Sequence[Associate], calculator: HoursCalculator
+) -> Iterator[Sequence[Associate]]:
+    batch_size = min(
+        ASSOCIATE_PAGE_SIZE, ASSOCIATE_DAYS_PER_BATCH // len(calculator.calendar.dates)
+    )
+    for index in range(0, len(associates), batch_size):
+        yield associates[index : index + batch_size]
+
+
+def compute_timecards(
+    associates: Sequence[Associate], calculator: HoursCalculator
+) -> Iterator[Timecard]:
+    for batch in split_into_batches(associates, calculator):
+        associate_ids = [associate.id for associate in batch]
+        approvals = db.session.scalars(
+            select(TimecardApproval)
+            .where(
+                TimecardApproval.associate_id == any_(associate_ids),  # type: ignore[arg-type]
+                *build_approval_conditions(calculator.date_range),
+            )
+            .options(joinedload(TimecardApproval.approved_by))
+        )
+        approvals_by_id = {approval.associate_id: approval for approval in approvals}
+        punch_lists = load_punches(associate_ids, calculator.calendar)
+        for associate, punches in zip(batch, punch_lists, strict=True):
+            hours = calculator.compute_hours(punches)
+            yield Timecard(associate, hours, approvals_by_id.get(associate.id))
+
+
+def compute_timecard(org_id: UUID, associate_id: UUID, calculator: HoursCalculator) -> Timecard:
+    return next(compute_timecards([get_associate(org_id, associate_id)], calculator))
+
+
+def list_timecards(
+    org_id: UUID, calculator: HoursCalculator, query: TimecardQuery
+) -> Page[Timecard]:
+    """Compute timecards in name order until the page is full; the filters need their results."""
+    statement = select_candidates(org_id, calculator).where(build_search_condition(query.search))
+    items: list[Timecard] = []
+    cursor = query.cursor
+    while True:
+        page = fetch_page(
+            statement, SORT_COLUMNS, PageQuery(limit=ASSOCIATE_PAGE_SIZE, cursor=cursor)
+        )
+        for timecard in compute_timecards(page.items, calculator):
+            if matches_filters(timecard, query):
+                if len(items) == query.limit:
+                    return Page(items, encode_cursor(items[-1].associate, SORT_COLUMNS))
+                items.append(timecard)
+        cursor = page.next_cursor
+        if cursor is None:
+            return Page(items, None)
+
+
+def matches_filters(timecard: Timecard, query: TimecardQuery) -> bool:
+    return (
+        timecard.is_listed
+        and query.has_exceptions in (None, bool(timecard.hours.exceptions))
+        and query.needs_approval in (None, timecard.needs_approval)
+    )
