@@ -112,3 +112,13 @@ def test_exception_of_a_night_shift_shows_in_both_periods(tenant, device_client,
     ]
 
     assert list(map(get_exception_types, timecards)) == [[], ["self_reported"], ["self_reported"]]
+
+
+def test_corrected_clock_out_of_a_long_shift_needs_its_own_review(tenant, device_client, associate):
+    _, out_id = send_punches(device_client, associate, CLOCK_IN, CLOCK_OUT)
+    correct_punch(tenant, out_id, punchTime=parse_local_time("2026-06-09 14:00").isoformat())
+    assert get_exception_types(get_timecard(tenant, associate)) == ["long_shift"]
+
+    review_exception(tenant, associate)
+
+    assert get_timecard(tenant, associate)["exceptions"] == []

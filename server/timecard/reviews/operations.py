@@ -24,6 +24,7 @@ def lock_punch(org_id: UUID, punch_id: UUID) -> Punch:
 
 
 def review_punch(admin: AdminIdentity, punch_id: UUID) -> None:
+    """The punch need not be flagged: a review also clears the timecard exception of its shift."""
     mark_reviewed(admin, Punch.id == lock_punch(admin.org_id, punch_id).id)
 
 
@@ -43,14 +44,14 @@ def review_matching_punches(admin: AdminIdentity, request: BulkPunchReview) -> i
         newer_punch.server_time > request.loaded_at,
         (newer_punch.punch_time <= Punch.punch_time) | newer_punch.corrected_from_id.is_not(None),
     )
-    return mark_reviewed(admin, ~has_changed, *conditions)
+    return mark_reviewed(admin, Punch.needs_review, ~has_changed, *conditions)
 
 
 def mark_reviewed(admin: AdminIdentity, *conditions: ColumnElement[bool]) -> int:
     """Return the number of punches marked. The caller holds their associates' locks."""
     punch_ids = db.session.scalars(
         update(Punch)
-        .where(Punch.needs_review, *conditions)
+        .where(Punch.reviewed_at.is_(None), *conditions)
         .values(reviewed_at=get_current_time(), reviewed_by_id=admin.id)
         .returning(Punch.id)
         .execution_options(synchronize_session=False)
