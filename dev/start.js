@@ -14,7 +14,7 @@ const METRO_PORT = 8081;
 const DEVICE_HOST = process.env.DEVICE_HOST ?? HOST;
 const BACKEND_OPTIONS = {
   apiPort: 8000,
-  smtpPort: 8025,
+  smtpPort: settings.SMTP_PORT,
   databaseUrl: settings.DATABASE_URL,
   dataDirectory: path.join(ROOT_DIRECTORY, 'build', 'dev-data'),
 };
@@ -42,9 +42,8 @@ function listCommands(pythonPath) {
   const serverCommands = Object.entries(serverProcesses).map(
     ([name, pythonArguments]) => ({
       name,
-      command: [pythonPath, ...pythonArguments]
-        .map(argument => `"${argument}"`)
-        .join(' '),
+      // concurrently strips the quotes from a command that starts with one.
+      command: `exec "${[pythonPath, ...pythonArguments].join('" "')}"`,
       env: serverEnvironment,
     }),
   );
@@ -83,12 +82,13 @@ async function startDevelopment() {
   const pythonPath = checks.getVerifiedPythonPath();
   runPythonModule(pythonPath, 'dev.server.database', 'create');
   const demo = JSON.parse(runPythonModule(pythonPath, 'dev.server.demo'));
+  console.log(formatInstructions(demo));
   const {commands, result} = concurrently(listCommands(pythonPath), {
     cwd: ROOT_DIRECTORY,
     killOthersOn: ['success', 'failure'],
     prefixColors: 'auto',
   });
-  // Printed after the start-up logs, which would scroll it out of view.
+  // Printed again, because the start-up logs scroll the first copy out of view.
   commands
     .find(({name}) => name === 'preview')
     .stdout.subscribe(output => {
