@@ -1,0 +1,145 @@
+import moment from 'moment-timezone';
+import {TIME_ZONE} from '../support/api';
+import {failRequests, stallRequests, test} from './fixtures';
+
+const PATHS_BY_TAB = {
+  Schedules: ['/shifts', '/shifts/week'],
+  Jobs: ['/jobs'],
+  Questions: ['/questions'],
+};
+
+const getDate = dayOffset =>
+  moment.tz(TIME_ZONE).add(dayOffset, 'days').format('YYYY-MM-DD');
+
+async function openTab(app, organization, tab) {
+  await app.signIn(organization);
+  await app.openTab(tab);
+}
+
+/** Creates an overnight shift, a split shift, and a last week that partly conflicts. */
+async function createSchedule({api, createAssociate}) {
+  const job = await api.post('/jobs', {code: 'RCV', name: 'Receiving'});
+  const shiftsByName = {
+    'Maya Santos': [
+      [0, '22:30', '06:30'],
+      [-7, '20:00', '23:00'],
+    ],
+    'Jon Weber': [
+      [0, '06:00', '10:00'],
+      [0, '14:00', '18:00'],
+      [-7, '06:00', '10:00'],
+    ],
+    'María Guadalupe Hernández-Villanueva': [[-7, '10:45', '19:15']],
+  };
+  for (const [index, displayName] of Object.keys(shiftsByName).entries()) {
+    const {id} = await createAssociate({displayName, badgeId: `100${index}`});
+    for (const [dayOffset, start, end] of shiftsByName[displayName]) {
+      const shift = {date: getDate(dayOffset), start, end};
+      await api.post('/shifts', {associateId: id, jobId: job.id, ...shift});
+    }
+  }
+}
+
+test('schedule and shift editor', async ({
+  app,
+  page,
+  t,
+  demo,
+  captureScreen,
+}) => {
+  await openTab(app, demo, 'Schedules');
+  const shift = page.getByRole('button', {name: /^Amal Haddad, /}).first();
+  await shift.waitFor();
+  await captureScreen('schedules');
+  await shift.click();
+  await captureScreen('shift-editor');
+  await app.getButton(t('schedules.deletion.action')).click();
+  await captureScreen('shift-delete');
+});
+
+test('repeat', async ({app, t, organization, captureScreen}) => {
+  await createSchedule(organization);
+  await openTab(app, organization, 'Schedules');
+  await app.getButton(t('schedules.add')).click();
+  await app.pickOption(t('schedules.editor.associate'), 'Jon Weber');
+  await app.getByRole('switch', t('schedules.repeat.title')).click();
+  await captureScreen('shift-repeat');
+  await app.getButton(t('schedules.repeat.submit', {count: 4})).click();
+  await app.page.getByRole('alert').waitFor();
+  await captureScreen('shift-overlap');
+});
+
+test('copy last week', async ({app, t, organization, captureScreen}) => {
+  await createSchedule(organization);
+  await openTab(app, organization, 'Schedules');
+  await app.getButton(t('schedules.copy.action')).click();
+  await captureScreen('schedules-copy');
+  await app.getButton(t('schedules.copy.confirm')).click();
+  await app.getButton(t('common.done')).waitFor();
+  await captureScreen('schedules-copy-report');
+  await app.getButton(t('common.done')).click();
+  await captureScreen('schedules-overnight');
+});
+
+test('offline', async ({app, t, demo, captureScreen}) => {
+  await openTab(app, demo, 'Schedules');
+  await app.getText('Amal Haddad').first().waitFor();
+  await app.setOffline(true);
+  await app.getButton(t('schedules.copy.action')).click();
+  await app.getButton(t('schedules.copy.confirm')).click();
+  await app.getButton(t('common.retry')).waitFor();
+  await captureScreen('schedules-offline');
+});
+
+test('jobs', async ({app, demo, captureScreen}) => {
+  await openTab(app, demo, 'Jobs');
+  const job = app.page.getByRole('button', {name: /CC-410/});
+  await job.waitFor();
+  await captureScreen('jobs');
+  await job.click();
+  await captureScreen('job-editor');
+});
+
+test('questions', async ({app, t, demo, captureScreen}) => {
+  await openTab(app, demo, 'Questions');
+  const question = app.getText('Did you get your full meal break?');
+  await question.waitFor();
+  await captureScreen('questions');
+  await question.click();
+  await app.getByRole('radio', 'No, I was asked to work').click();
+  await captureScreen('question-editor');
+  await app.getButton(t('questions.deletion.action')).click();
+  await captureScreen('question-delete');
+});
+
+test('new question', async ({app, t, organization, captureScreen}) => {
+  await openTab(app, organization, 'Questions');
+  await app.getButton(t('questions.add')).click();
+  await captureScreen('question-new');
+  await app.getByRole('radio', t('questions.types.choice')).click();
+  await app.getButton(t('common.save')).click();
+  await captureScreen('question-invalid');
+});
+
+for (const [tab, paths] of Object.entries(PATHS_BY_TAB)) {
+  const name = tab.toLowerCase();
+
+  test(`${name} empty`, async ({app, page, organization, captureScreen}) => {
+    await openTab(app, organization, tab);
+    await page.waitForLoadState('networkidle');
+    await captureScreen(`${name}-empty`);
+  });
+
+  test(`${name} loading`, async ({app, page, demo, captureScreen}) => {
+    await Promise.all(paths.map(path => stallRequests(page, path)));
+    await openTab(app, demo, tab);
+    await captureScreen(`${name}-loading`);
+  });
+
+  test(`${name} error`, async ({app, page, t, demo, captureScreen}) => {
+    await Promise.all(paths.map(path => failRequests(page, path)));
+    await openTab(app, demo, tab);
+    await app.getButton(t('common.retry')).waitFor();
+    await captureScreen(`${name}-error`);
+  });
+}

@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+import {useShifts} from '@api/shifts';
+import {Button} from '@components/buttons/Button';
+import {ListRow} from '@components/cards/ListRow';
+import {AppText} from '@components/display/AppText';
+import {Avatar} from '@components/display/Avatar';
+import {Icon} from '@components/display/Icon';
+import {EmptyState} from '@components/feedback/EmptyState';
+import {PagedList} from '@components/layout/PagedList';
+import {Row} from '@components/layout/Row';
+import {SPACING} from '@constants/theme';
+import {useFormatters} from '@hooks/useFormatters';
+import {isOvernight, sumShiftHours} from './calendar';
+
+export function DayList({date, search, header, onOpenEditor}) {
+  const {t} = useTranslation();
+  const {formatDate, formatShiftTimes, timeZone} = useFormatters();
+  const query = useShifts({rangeStart: date, rangeEnd: date, search});
+
+  const renderShift = shift => (
+    <ListRow
+      leading={<Avatar name={shift.associate.displayName} />}
+      title={shift.associate.displayName}
+      subtitle={[formatShiftTimes(shift), shift.job?.name]
+        .filter(Boolean)
+        .join(' · ')}
+      trailing={
+        <AppText variant="label">
+          {t('schedules.hours', {hours: sumShiftHours([shift], timeZone)})}
+        </AppText>
+      }
+      hasChevron={false}
+      onPress={() => onOpenEditor({shift, associate: shift.associate})}>
+      {isOvernight(shift) && (
+        <Row gap={SPACING.xs}>
+          <Icon name="weather-night" size={16} color="primaryText" />
+          <AppText variant="label" color="primaryText">
+            {t('schedules.overnight')}
+          </AppText>
+        </Row>
+      )}
+    </ListRow>
+  );
+
+  return (
+    <PagedList
+      query={query}
+      header={header}
+      renderRow={renderShift}
+      emptyState={
+        <EmptyState
+          icon={search ? 'magnify' : 'calendar-blank-outline'}
+          title={t(search ? 'common.noMatches' : 'schedules.emptyDay.title')}
+          message={t(
+            search
+              ? 'schedules.emptyDay.searchMessage'
+              : 'schedules.emptyDay.message',
+            {date: formatDate(date)},
+          )}>
+          <Button
+            label={t('schedules.emptyDay.action')}
+            onPress={() => onOpenEditor()}
+          />
+        </EmptyState>
+      }
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import {useTranslation} from 'react-i18next';
+import {Card} from '@components/cards/Card';
+import {AssociateField} from '@components/inputs/AssociateField';
+import {DateTimeField} from '@components/inputs/DateTimeField';
+import {Field} from '@components/inputs/Field';
+import {JobField} from '@components/inputs/JobField';
+import {Row} from '@components/layout/Row';
+import {useFormatters} from '@hooks/useFormatters';
+import {createStyleHook} from '@providers/ThemeProvider';
+import {isOvernight, sumShiftHours} from './calendar';
+
+export function ShiftCard({form}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {timeZone} = useFormatters();
+  const {values} = form;
+  const {error: endError, ...endProps} = form.getInputProps('end');
+  const duration = t(
+    isOvernight(values) ? 'schedules.editor.overnightHours' : 'schedules.hours',
+    {hours: sumShiftHours([values], timeZone)},
+  );
+  return (
+    <Card>
+      <AssociateField
+        label={t('schedules.editor.associate')}
+        filter={{active: true}}
+        {...form.getInputProps('associate')}
+      />
+      <DateTimeField
+        mode="date"
+        label={t(
+          values.isRepeating
+            ? 'schedules.repeat.from'
+            : 'schedules.editor.date',
+        )}
+        {...form.getInputProps('date')}
+      />
+      <Field hint={duration} error={endError}>
+        <Row>
+          <DateTimeField
+            mode="time"
+            label={t('schedules.editor.start')}
+            style={styles.time}
+            {...form.getInputProps('start')}
+          />
+          <DateTimeField
+            mode="time"
+            label={t('schedules.editor.end')}
+            style={styles.time}
+            {...endProps}
+          />
+        </Row>
+      </Field>
+      <JobField isOptional {...form.getInputProps('jobId')} />
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(() => ({time: {flex: 1}}));
