@@ -14,7 +14,7 @@ class Environment(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: str
-    database_pool_size: int = Field(default=10, ge=1)
+    database_pool_size: int = Field(default=20, ge=1)
     secret_key: str = Field(min_length=32)
     photo_directory: Path
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
@@ -62,6 +62,10 @@ def build_flask_config(environment: Environment) -> dict[str, Any]:
         "SQLALCHEMY_DATABASE_URI": parse_database_url(environment.database_url),
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_size": environment.database_pool_size,
+            # An overflow connection is closed after use, so a burst would keep reconnecting.
+            "max_overflow": 0,
+            # The most recently used connection has the warmest caches.
+            "pool_use_lifo": True,
             "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},
             # Bound parameters include badge IDs, which must not reach the log.
             "hide_parameters": True,
