@@ -9,7 +9,9 @@ from uuid import UUID, uuid4
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import (
     CheckConstraint,
+    CursorResult,
     DateTime,
+    Executable,
     ForeignKey,
     ForeignKeyConstraint,
     MetaData,
@@ -52,6 +54,18 @@ class OrgScopedModel(Base):
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
 ModelT = TypeVar("ModelT", bound=OrgScopedModel)
+
+
+def execute_core(
+    statement: Executable, parameters: Mapping[str, Any]
+) -> CursorResult[*tuple[Any, ...]]:
+    """Run a prebuilt statement in the session's transaction, without the ORM's result handling.
+
+    It is for statements that return plain columns and run on every punch or request.
+    """
+    session = db.session()
+    session.flush()
+    return session.connection().execute(statement, parameters)
 
 
 def get_org_row(model: type[ModelT], org_id: UUID, row_id: UUID, *, lock: bool = False) -> ModelT:

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from timecard.auth.models import AdminRole, AdminSession, AdminUser
-from timecard.database import db
+from timecard.database import execute_core
 from timecard.devices.models import Device
 from timecard.errors import UnauthorizedError
 from timecard.organizations.models import Organization
@@ -33,6 +33,11 @@ class DeviceIdentity(NamedTuple):
     max_shift_hours: int
 
 
+SELECT_SESSION_ADMIN = (
+    select(AdminUser.id, AdminUser.org_id, AdminUser.email, AdminUser.role, AdminSession.id)
+    .join(AdminSession)
+    .where(AdminSession.id == bindparam("session_id"), AdminUser.removed_at.is_(None))
+)
 SELECT_ACTIVE_DEVICE = (
     select(
         Device.id,
@@ -51,18 +56,14 @@ SELECT_ACTIVE_DEVICE = (
 
 
 def load_admin_identity(session_id: UUID) -> AdminIdentity:
-    row = db.session.execute(
-        select(AdminUser.id, AdminUser.org_id, AdminUser.email, AdminUser.role, AdminSession.id)
-        .join(AdminSession)
-        .where(AdminSession.id == session_id, AdminUser.removed_at.is_(None))
-    ).first()
+    row = execute_core(SELECT_SESSION_ADMIN, {"session_id": session_id}).first()
     if row is None:
         raise UnauthorizedError("session_revoked", f"Session {session_id} has been revoked")
     return AdminIdentity(*row)
 
 
 def load_device_identity(device_id: UUID) -> DeviceIdentity:
-    row = db.session.execute(SELECT_ACTIVE_DEVICE, {"device_id": device_id}).first()
+    row = execute_core(SELECT_ACTIVE_DEVICE, {"device_id": device_id}).first()
     if row is None:
         raise UnauthorizedError("device_retired", f"Device {device_id} has been retired")
     return DeviceIdentity(*row)

@@ -1,9 +1,11 @@
 """Issues and decodes the three kinds of bearer token."""
 
 from datetime import timedelta
+from functools import lru_cache
 from typing import Literal
 from uuid import UUID
 
+from flask import current_app
 from flask_jwt_extended import JWTManager, create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import ExpiredSignatureError, PyJWTError
@@ -19,6 +21,8 @@ TOKEN_LIFETIMES: dict[TokenKind, timedelta | Literal[False]] = {
     "device": False,
 }
 
+DEVICE_TOKEN_CACHE_SIZE = 10_000
+
 jwt_manager = JWTManager()
 
 
@@ -31,6 +35,21 @@ def create_token(kind: TokenKind, subject_id: UUID) -> str:
 
 
 def decode_token_subject(token: str, expected_kind: TokenKind) -> UUID:
+    if expected_kind == "device":
+        return verify_device_token(token, current_app.config["SECRET_KEY"])
+    return verify_token(token, expected_kind)
+
+
+@lru_cache(maxsize=DEVICE_TOKEN_CACHE_SIZE)
+def verify_device_token(token: str, _secret_key: str) -> UUID:
+    """A device token never expires, so its signature needs one check for each secret key.
+
+    Only valid tokens are cached. Retirement is checked separately, on every call.
+    """
+    return verify_token(token, "device")
+
+
+def verify_token(token: str, expected_kind: TokenKind) -> UUID:
     try:
         claims = decode_token(token)
     except ExpiredSignatureError:

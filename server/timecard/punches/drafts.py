@@ -8,17 +8,29 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import select
+from sqlalchemy import any_, bindparam, select
 
 from timecard.auth.identities import DeviceIdentity
 from timecard.clock import get_current_time
-from timecard.database import db
+from timecard.database import execute_core
 from timecard.punches.history import LockedAssociate
 from timecard.punches.schemas import Answer, PunchCreate
 from timecard.punches.timing import compute_punch_time, find_clock_flag
 from timecard.punches.types import FlagReason, PunchMethod, PunchType, RejectReason
 from timecard.questions.models import Question
 from timecard.shifts.models import Shift
+
+SELECT_FLAGGED_ANSWERS = select(Question.id, Question.flagged_answers).where(
+    Question.org_id == bindparam("org_id")
+)
+SELECT_SHIFTS = (
+    select(Shift.associate_id, Shift.date, Shift.local_end, Shift.job_id)
+    .where(
+        Shift.associate_id == any_(bindparam("associate_ids")),
+        Shift.date.between(bindparam("first_date"), bindparam("last_date")),
+    )
+    .order_by(Shift.local_start)
+)
 
 
 @dataclass
@@ -99,9 +111,7 @@ def mark_flagged_answers(org_id: UUID, answers: Sequence[Answer]) -> None:
     """Flag answers by the current questions, in addition to those that the tablet flagged."""
     if not answers:
         return
-    rows = db.session.execute(
-        select(Question.id, Question.flagged_answers).where(Question.org_id == org_id)
-    )
+    rows = execute_core(SELECT_FLAGGED_ANSWERS, {"org_id": org_id})
     flagged_pairs = {
         (question_id, value.casefold()) for question_id, values in rows for value in values
     }
@@ -116,16 +126,12 @@ def assign_scheduled_jobs(drafts: Sequence[PunchDraft], time_zone: str) -> None:
     zone = ZoneInfo(time_zone)
     local_times = [draft.punch_time.astimezone(zone).replace(tzinfo=None) for draft in drafts]
     shifts_by_associate_id = defaultdict(list)
-    for shift in db.session.execute(
-        select(Shift.associate_id, Shift.date, Shift.local_end, Shift.job_id)
-        .where(
-            Shift.associate_id.in_({draft.associate_id for draft in drafts}),
-            Shift.date.between(
-                min(local_times).date() - timedelta(days=1), max(local_times).date()
-            ),
-        )
-        .order_by(Shift.local_start)
-    ):
+    parameters = {
+        "associate_ids": [draft.associate_id for draft in drafts],
+        "first_date": min(local_times).date() - timedelta(days=1),
+        "last_date": max(local_times).date(),
+    }
+    for shift in execute_core(SELECT_SHIFTS, parameters):
         shifts_by_associate_id[shift.associate_id].append(shift)
     for draft, local_time in zip(drafts, local_times, strict=True):
         job_ids = (

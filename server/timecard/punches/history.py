@@ -1,6 +1,6 @@
 """Keeps stored punch results and associate states equal to a replay of the punches."""
 
-from collections.abc import Collection, Mapping
+from collections.abc import Collection
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import any_, bindparam, select, tuple_, update
 
 from timecard.associates.models import Associate
-from timecard.database import db
+from timecard.database import db, execute_core
 from timecard.punches.models import IS_ACCEPTED, IS_EFFECTIVE, Punch
 from timecard.punches.replay import Outcome, WorkState, replay_punches
 from timecard.punches.types import FlagReason
@@ -41,19 +41,11 @@ LOCK_ASSOCIATES = (
 
 def lock_associates(org_id: UUID, associate_ids: Collection[UUID]) -> dict[UUID, LockedAssociate]:
     """Take the row locks that every change to an associate's punches requires."""
-    rows = db.session.execute(LOCK_ASSOCIATES, {"org_id": org_id, "ids": list(associate_ids)})
+    rows = execute_core(LOCK_ASSOCIATES, {"org_id": org_id, "ids": list(associate_ids)})
     return {
         associate_id: LockedAssociate(deactivated_at, reactivated_at, WorkState(*state))
         for associate_id, deactivated_at, reactivated_at, *state in rows
     }
-
-
-def save_work_states(states_by_associate_id: Mapping[UUID, WorkState]) -> None:
-    if states_by_associate_id:
-        db.session.execute(
-            update(Associate),
-            [{"id": key, **state._asdict()} for key, state in states_by_associate_id.items()],
-        )
 
 
 def replay_history(associate_id: UUID, changed_time: datetime) -> list[Punch]:
@@ -84,7 +76,9 @@ def replay_history(associate_id: UUID, changed_time: datetime) -> list[Punch]:
     state, outcomes = replay_punches(WorkState(), punches)
     for punch in punches:
         store_outcome(punch, outcomes[punch.id])
-    save_work_states({associate_id: state})
+    db.session.execute(
+        update(Associate).where(Associate.id == associate_id).values(state._asdict())
+    )
     return punches
 
 
