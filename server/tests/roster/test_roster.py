@@ -1,3 +1,5 @@
+import gzip
+import json
 from datetime import timedelta
 
 import pytest
@@ -65,3 +67,19 @@ def test_identification_ignores_other_organizations(other_tenant, device_client)
     create_associate(other_tenant, badgeId="1001")
 
     assert send_identification(device_client, badgeId="1001").status_code == 404
+
+
+def test_roster_is_compressed_for_a_client_that_accepts_gzip(device_client, associate):
+    response = device_client.get("/roster", headers={"Accept-Encoding": "gzip"})
+
+    assert response.content_encoding == "gzip"
+    assert json.loads(gzip.decompress(response.data))["associates"][0]["id"] == associate["id"]
+
+
+def test_roster_spans_several_chunks(monkeypatch, tenant, device_client):
+    monkeypatch.setattr("timecard.roster.operations.CHUNK_ROW_COUNT", 2)
+    expected_ids = {create_associate(tenant)["id"] for _ in range(5)}
+
+    entries = device_client.get("/roster").json["associates"]
+
+    assert {entry["id"] for entry in entries} == expected_ids

@@ -5,12 +5,13 @@ from datetime import datetime, timedelta
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import func, select
+from pydantic import TypeAdapter
+from sqlalchemy import bindparam, func, select
 
 from timecard.associates.models import Associate
 from timecard.auth.identities import DeviceIdentity
 from timecard.clock import get_current_time
-from timecard.database import db, get_org_row
+from timecard.database import db, execute_core, get_org_row
 from timecard.errors import ApiError
 from timecard.jobs.models import Job
 from timecard.organizations.models import Site
@@ -20,6 +21,9 @@ from timecard.roster.schemas import IdentificationRequest, RosterEntry, RosterRe
 
 # Covers transactions that set updated_at before the previous refresh and committed after it.
 REFRESH_OVERLAP = timedelta(seconds=60)
+# A worker serves other requests while it waits for the next chunk of rows.
+CHUNK_ROW_COUNT = 500
+ENTRY_LIST_ADAPTER = TypeAdapter(list[RosterEntry])
 
 SELECT_ROSTER_ENTRIES = select(
     Associate.id,
@@ -33,7 +37,13 @@ SELECT_ROSTER_ENTRIES = select(
     Associate.shift_started_at,
     Associate.last_punch_type,
     Associate.last_punch_time,
-    Associate.updated_at,
+    func.date_trunc("milliseconds", Associate.updated_at).label("updated_at"),
+).where(Associate.org_id == bindparam("org_id"))
+SELECT_ENTRY_BY_BADGE = SELECT_ROSTER_ENTRIES.where(
+    Associate.active, func.upper(Associate.badge_id) == func.upper(bindparam("badge_id"))
+)
+SELECT_ENTRY_BY_QR_TOKEN_HASH = SELECT_ROSTER_ENTRIES.where(
+    Associate.active, Associate.qr_token_hash == bindparam("qr_token_hash")
 )
 
 CatalogT = TypeVar("CatalogT", Job, Question)
@@ -45,10 +55,6 @@ def build_roster(device: DeviceIdentity, updated_since: datetime | None) -> Rost
     threshold = updated_since - REFRESH_OVERLAP if updated_since else None
     if threshold and organization.roster_reset_at and organization.roster_reset_at >= threshold:
         threshold = None
-    entries = SELECT_ROSTER_ENTRIES.where(
-        Associate.org_id == device.org_id,
-        Associate.updated_at >= threshold if threshold else Associate.active,
-    )
     return RosterResponse.model_validate(
         {
             "server_time": server_time,
@@ -57,9 +63,28 @@ def build_roster(device: DeviceIdentity, updated_since: datetime | None) -> Rost
             "settings": organization,
             "jobs": list_changed_rows(Job, device.org_id, threshold),
             "questions": list_changed_rows(Question, device.org_id, threshold),
-            "associates": db.session.execute(entries).mappings().all(),
+            "associates": list_entries(device.org_id, threshold),
         }
     )
+
+
+def list_entries(org_id: UUID, threshold: datetime | None) -> list[RosterEntry]:
+    statement = (
+        SELECT_ROSTER_ENTRIES.where(
+            Associate.updated_at >= threshold if threshold else Associate.active
+        )
+        # Similar entries compress better next to each other.
+        .order_by(Associate.last_punch_type, Associate.updated_at)
+        .execution_options(yield_per=CHUNK_ROW_COUNT)
+    )
+    result = execute_core(statement, {"org_id": org_id})
+    names = list(result.keys())
+    entries = []
+    for rows in result.partitions():
+        # pydantic reads a dict several times faster than a Row or a RowMapping.
+        values = [dict(zip(names, row, strict=True)) for row in rows]
+        entries += ENTRY_LIST_ADAPTER.validate_python(values)
+    return entries
 
 
 def list_changed_rows(
@@ -72,16 +97,8 @@ def list_changed_rows(
 
 
 def identify_associate(org_id: UUID, request: IdentificationRequest) -> RosterEntry:
-    matches_credential = (
-        func.upper(Associate.badge_id) == request.badge_id.upper()
-        if request.badge_id
-        else Associate.qr_token_hash == request.qr_token_hash
-    )
-    row = db.session.execute(
-        SELECT_ROSTER_ENTRIES.where(
-            Associate.org_id == org_id, Associate.active, matches_credential
-        )
-    ).first()
+    statement = SELECT_ENTRY_BY_BADGE if request.badge_id else SELECT_ENTRY_BY_QR_TOKEN_HASH
+    row = execute_core(statement, {"org_id": org_id, **dict(request)}).first()
     if row is None:
         raise ApiError(404, "not_found", "No active associate has this badgeId or qrTokenHash")
-    return RosterEntry.model_validate(row)
+    return RosterEntry.model_validate(row._asdict())

@@ -1,8 +1,9 @@
-from flask import Blueprint
+from flask import Blueprint, after_this_request
 
 from timecard.api.openapi import declare_response
 from timecard.auth.guards import device_required, get_current_device, get_current_org_id
 from timecard.roster import operations
+from timecard.roster.compression import compress_response
 from timecard.roster.schemas import IdentificationRequest, RosterEntry, RosterQuery, RosterResponse
 
 blueprint = Blueprint("roster", __name__)
@@ -12,7 +13,9 @@ blueprint = Blueprint("roster", __name__)
 @device_required
 @declare_response(200, RosterResponse)
 def get_roster(query: RosterQuery) -> RosterResponse:
-    return operations.build_roster(get_current_device(), query.updated_since)
+    roster = operations.build_roster(get_current_device(), query.updated_since)
+    after_this_request(compress_response)
+    return roster
 
 
 @blueprint.post("/identifications")
