@@ -1,6 +1,9 @@
 """gunicorn's settings. Command-line options and GUNICORN_CMD_ARGS override them."""
 
 import os
+from typing import Any
+
+import gevent
 
 wsgi_app = "timecard.app:create_app()"
 # The application trusts X-Forwarded-* headers, so only the TLS proxy may reach this address.
@@ -13,3 +16,17 @@ worker_connections = 4000
 keepalive = 75
 graceful_timeout = 15
 control_socket_disable = True
+
+
+def post_worker_init(worker: Any) -> None:
+    """Close the websockets at shutdown, which would otherwise last until graceful_timeout."""
+
+    def close_sockets_at_shutdown() -> None:
+        while worker.alive:
+            gevent.sleep(0.5)
+        while True:
+            worker.wsgi.extensions["socket_server"].close_sockets()
+            # The worker accepts connections for up to a second after the signal.
+            gevent.sleep(0.5)
+
+    gevent.spawn(close_sockets_at_shutdown)

@@ -1,5 +1,6 @@
 """Fixtures for Celery tasks and email. conftest.py imports them."""
 
+import os
 import socket
 from contextlib import contextmanager
 from email import message_from_bytes, policy
@@ -71,3 +72,21 @@ def run_queued_tasks(celery):
         yield run_tasks
         # kombu leaves the channel's transaction open.
         queue.channel.session.close()
+
+
+@pytest.fixture(scope="session", autouse=True)
+def change_publisher(app):
+    """Publishes the last changes before the test database is dropped."""
+    yield app.extensions["change_publisher"]
+    app.extensions["change_publisher"].flush_changes()
+
+
+@pytest.fixture(scope="session")
+def server_variables(environment):
+    """The environment variables of a server process that shares the test database."""
+    return {
+        **os.environ,
+        "DATABASE_URL": environment.database_url,
+        "SECRET_KEY": environment.secret_key,
+        "PHOTO_DIRECTORY": str(environment.photo_directory),
+    }

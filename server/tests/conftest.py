@@ -6,7 +6,13 @@ import pytest
 from flask_migrate import upgrade
 from sqlalchemy import create_engine, delete, text
 
-from tests.background_fixtures import celery, run_queued_tasks, smtp_server  # noqa: F401
+from tests.background_fixtures import (  # noqa: F401
+    celery,
+    change_publisher,
+    run_queued_tasks,
+    server_variables,
+    smtp_server,
+)
 from tests.factories import create_associate, create_tenant, register_device
 from timecard.app import create_app
 from timecard.auth.models import RateLimitCounter

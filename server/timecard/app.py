@@ -19,6 +19,7 @@ from timecard.auth.tokens import jwt_manager
 from timecard.background.celery_app import register_celery
 from timecard.config import Environment, build_flask_config
 from timecard.database import db
+from timecard.live.extension import register_live_updates
 
 PACKAGE_DIRECTORY = Path(__file__).parent
 MIGRATION_DIRECTORY = PACKAGE_DIRECTORY.parent / "migrations"
@@ -38,6 +39,7 @@ def create_app(
     Compress(app)
     Mail(app)
     register_celery(app)
+    register_live_updates(app)
     register_request_hooks(app)
     register_error_handlers(app)
     for path in sorted(PACKAGE_DIRECTORY.glob("*/routes.py")):

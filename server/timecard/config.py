@@ -76,8 +76,10 @@ def build_flask_config(environment: Environment) -> dict[str, Any]:
         "COMPRESS_MIN_SIZE": 2048,
         "CELERY": build_celery_config(environment),
         "MAIL_SUPPRESS_SEND": False,
-        # No environment variable relaxes these three; only create_app's overrides do.
+        # No environment variable relaxes these four; only create_app's overrides do.
         "MAIL_USE_TLS": not environment.mail_use_ssl,
         "HTTPS_REQUIRED": True,
         "RATE_LIMIT_MULTIPLIER": 1,
+        # None accepts only the API's own origin, which is what React Native sends.
+        "SOCKET_ALLOWED_ORIGINS": None,
     }

@@ -29,6 +29,12 @@ class UnauthorizedError(ApiError):
         super().__init__(401, code, message)
 
 
+class DatabaseUnavailableError(ApiError):
+    def __init__(self) -> None:
+        message = "The database is unavailable; retry the request"
+        super().__init__(503, "database_unavailable", message)
+
+
 class InvalidFieldError(ApiError):
     def __init__(self, field_errors: dict[str, str]) -> None:
         message = "; ".join(f"{field}: {error}" for field, error in field_errors.items())

@@ -2,6 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useSettings} from '@api/settings';
 import {ROUTES, TAB_ICONS} from '@constants/routes';
 import {usePreferredLanguage} from '@hooks/usePreferredLanguage';
+import {LiveUpdatesProvider} from '@providers/LiveUpdatesProvider';
 import {TimeZoneContext} from '@providers/TimeZoneContext';
 import {AdminStartupScreen} from '@screens/admin/AdminStartupScreen';
 import {ADMIN_SCREENS} from './adminScreens';
@@ -22,14 +23,16 @@ export function AdminNavigator() {
   }
   return (
     <TimeZoneContext value={settingsQuery.data.timeZone}>
-      <NavigationRoot>
-        <Stack.Navigator screenOptions={{headerShown: false}}>
-          <Stack.Screen name={ROUTES.adminTabs} component={AdminTabs} />
-          {STACK_SCREENS.map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </Stack.Navigator>
-      </NavigationRoot>
+      <LiveUpdatesProvider>
+        <NavigationRoot>
+          <Stack.Navigator screenOptions={{headerShown: false}}>
+            <Stack.Screen name={ROUTES.adminTabs} component={AdminTabs} />
+            {STACK_SCREENS.map(([name, component]) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Navigator>
+        </NavigationRoot>
+      </LiveUpdatesProvider>
     </TimeZoneContext>
   );
 }

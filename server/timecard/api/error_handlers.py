@@ -5,7 +5,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
-from timecard.errors import ApiError
+from timecard.errors import ApiError, DatabaseUnavailableError
 
 
 def register_error_handlers(app: Flask) -> None:
@@ -29,6 +29,4 @@ def handle_http_exception(error: HTTPException) -> Response:
 
 def handle_database_error(error: Exception) -> Response:
     current_app.logger.error("Database operation failed: %s", error)
-    return build_error_response(
-        ApiError(503, "database_unavailable", "The database is unavailable; retry the request")
-    )
+    return build_error_response(DatabaseUnavailableError())

@@ -34,6 +34,10 @@ def register_request_hooks(app: Flask) -> None:
 def start_request() -> None:
     g.request_id = token_hex(8)
     g.request_start_time = time.perf_counter()
+    require_https()
+
+
+def require_https() -> None:
     if current_app.config["HTTPS_REQUIRED"] and not request.is_secure:
         raise ApiError(403, "https_required", "The request scheme must be https, got http")
 

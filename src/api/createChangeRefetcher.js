@@ -1,0 +1,70 @@
+export const REFETCH_INTERVAL_MS = 2000;
+
+// The resources that each collection's responses contain. A collection that is
+// not listed, such as the dashboard, depends on every resource.
+const RESOURCES_BY_COLLECTION = {
+  account: ['admins'],
+  admins: ['admins'],
+  associates: ['associates', 'jobs', 'punches'],
+  devices: ['devices', 'sites'],
+  jobs: ['jobs'],
+  questions: ['questions'],
+  settings: ['settings'],
+  shifts: ['associates', 'jobs', 'settings', 'shifts'],
+  sites: ['devices', 'sites'],
+};
+
+const ALL_RESOURCES = '*';
+
+function isQueryAffected({queryKey: [path]}, changedResources) {
+  const resources = RESOURCES_BY_COLLECTION[path.split('/')[1]];
+  return (
+    !resources ||
+    changedResources.has(ALL_RESOURCES) ||
+    resources.some(resource => changedResources.has(resource))
+  );
+}
+
+/**
+ * Refetches the admin queries that a change affects: the first change at once,
+ * and later ones together, at most once per REFETCH_INTERVAL_MS.
+ *
+ * @param {import('@tanstack/react-query').QueryClient} queryClient
+ */
+export function createChangeRefetcher(queryClient) {
+  let pendingResources = new Set();
+  let timer = null;
+
+  function refetchPendingQueries() {
+    timer = null;
+    if (pendingResources.size === 0) {
+      return;
+    }
+    timer = setTimeout(refetchPendingQueries, REFETCH_INTERVAL_MS);
+    const resources = pendingResources;
+    const filters = {
+      // The kiosk's queries share the cache, and their keys are not paths.
+      predicate: query =>
+        query.queryKey[0].startsWith('/') && isQueryAffected(query, resources),
+    };
+    // A running fetch may predate the change, and cancelling it each time would
+    // keep a slow connection from ever finishing one.
+    if (!queryClient.isFetching(filters)) {
+      pendingResources = new Set();
+      queryClient.invalidateQueries(filters);
+    }
+  }
+
+  function scheduleRefetch(resource) {
+    pendingResources.add(resource);
+    if (timer === null) {
+      refetchPendingQueries();
+    }
+  }
+
+  return {
+    scheduleRefetch,
+    scheduleFullRefetch: () => scheduleRefetch(ALL_RESOURCES),
+    cancelRefetch: () => clearTimeout(timer),
+  };
+}
