@@ -14,9 +14,10 @@ from timecard.errors import UnauthorizedError
 
 TokenKind = Literal["admin", "refresh", "device"]
 
+SESSION_LIFETIME = timedelta(days=30)
 TOKEN_LIFETIMES: dict[TokenKind, timedelta | Literal[False]] = {
     "admin": timedelta(minutes=15),
-    "refresh": timedelta(days=30),
+    "refresh": SESSION_LIFETIME,
     # A tablet that was offline for months must still deliver its punches.
     "device": False,
 }
