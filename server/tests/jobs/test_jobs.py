@@ -52,6 +52,19 @@ def test_search_matches_name_or_code(tenant, search):
     assert list_names(tenant.client, search=search) == ["Loading dock"]
 
 
+def test_search_ignores_accents(tenant):
+    create_job(tenant, name="Recepción")
+
+    assert list_names(tenant.client, search="recepcion") == ["Recepción"]
+
+
+def test_order_ignores_letter_case_and_accents(tenant):
+    for name in ("Packing", "forklift", "Área de carga"):
+        create_job(tenant, name=name)
+
+    assert list_names(tenant.client) == ["Área de carga", "forklift", "Packing"]
+
+
 def test_list_filters_by_type(tenant):
     create_job(tenant, name="Packing")
     create_job(tenant, name="Training", type="costCenter")

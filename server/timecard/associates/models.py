@@ -14,9 +14,9 @@ from timecard.database import (
 )
 from timecard.jobs.models import Job
 from timecard.punches.types import PunchType, WorkStatus
+from timecard.search import build_sort_name_sql
 
 BADGE_ID_PATTERN = "^[A-Za-z0-9]{1,32}$"
-COMBINING_MARK_PATTERN = r"[\u0300-\u036f]"
 
 
 def generate_qr_token() -> str:
@@ -40,11 +40,7 @@ class Associate(OrgScopedModel):
     display_name: Mapped[str]
     # display_name in lower case without accents, for ordering and search.
     sort_name: Mapped[str] = mapped_column(
-        Computed(
-            "lower(regexp_replace("
-            f"normalize(display_name, NFD), '{COMBINING_MARK_PATTERN}', '', 'g'))",
-            persisted=True,
-        )
+        Computed(build_sort_name_sql("display_name"), persisted=True)
     )
     badge_id: Mapped[str]
     email: Mapped[str | None]

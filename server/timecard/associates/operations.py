@@ -1,5 +1,3 @@
-import re
-import unicodedata
 from typing import Any
 from uuid import UUID
 
@@ -7,7 +5,7 @@ from sqlalchemy import ColumnElement, and_, exists, or_, select, true
 from sqlalchemy.orm import joinedload
 
 from timecard.api.pagination import Page, fetch_page
-from timecard.associates.models import COMBINING_MARK_PATTERN, Associate
+from timecard.associates.models import Associate
 from timecard.associates.schemas import AssociateCreate, AssociateQuery, AssociateUpdate
 from timecard.clock import get_current_time
 from timecard.database import assign_attributes, db, get_org_row, translate_constraint_errors
@@ -15,6 +13,7 @@ from timecard.errors import ConflictError
 from timecard.live.changes import record_change
 from timecard.organizations.operations import reset_roster
 from timecard.punches.models import Punch
+from timecard.search import split_search_words
 
 
 def list_associates(org_id: UUID, query: AssociateQuery) -> Page[Associate]:
@@ -34,7 +33,7 @@ def build_search_condition(search: str | None) -> ColumnElement[bool]:
     """Match each word of search in the name, or all of it as a badge or payroll ID prefix."""
     if not search:
         return true()
-    words = re.sub(COMBINING_MARK_PATTERN, "", unicodedata.normalize("NFD", search)).lower().split()
+    words = split_search_words(search)
     return or_(
         and_(true(), *(Associate.sort_name.contains(word, autoescape=True) for word in words)),
         Associate.badge_id.istartswith(search, autoescape=True),

@@ -1,9 +1,10 @@
 from typing import Literal
 
-from sqlalchemy import Index, Text, UniqueConstraint, text
+from sqlalchemy import Computed, Index, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from timecard.database import OrgScopedModel, UpdatedAt, build_literal_check
+from timecard.search import build_sort_name_sql
 
 JobType = Literal["job", "costCenter"]
 
@@ -20,6 +21,7 @@ class Job(OrgScopedModel):
 
     code: Mapped[str]
     name: Mapped[str]
+    sort_name: Mapped[str] = mapped_column(Computed(build_sort_name_sql("name"), persisted=True))
     type: Mapped[JobType] = mapped_column(Text, default="job")
     active: Mapped[bool] = mapped_column(default=True)
     updated_at: Mapped[UpdatedAt]

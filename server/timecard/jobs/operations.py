@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import and_, or_, select, true
 
 from timecard.api.pagination import Page, fetch_page
 from timecard.database import assign_attributes, db, get_org_row, translate_constraint_errors
@@ -9,19 +9,24 @@ from timecard.errors import ConflictError
 from timecard.jobs.models import Job
 from timecard.jobs.schemas import JobCreate, JobQuery, JobUpdate
 from timecard.live.changes import record_change
+from timecard.search import split_search_words
 
 
 def list_jobs(org_id: UUID, query: JobQuery) -> Page[Job]:
     statement = select(Job).where(Job.org_id == org_id)
-    for word in (query.search or "").split():
+    if query.search:
+        words = split_search_words(query.search)
+        matches_name = and_(
+            true(), *(Job.sort_name.contains(word, autoescape=True) for word in words)
+        )
         statement = statement.where(
-            or_(*(column.icontains(word, autoescape=True) for column in (Job.name, Job.code)))
+            or_(matches_name, Job.code.icontains(query.search, autoescape=True))
         )
     if query.type:
         statement = statement.where(Job.type == query.type)
     if query.active is not None:
         statement = statement.where(Job.active == query.active)
-    return fetch_page(statement, [Job.name, Job.id], query)
+    return fetch_page(statement, [Job.sort_name, Job.id], query)
 
 
 def create_job(org_id: UUID, request: JobCreate) -> Job:
