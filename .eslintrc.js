@@ -2,6 +2,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: {es2022: true},
+  globals: {atob: 'readonly'},
   ignorePatterns: [
     'android/',
     'build/',

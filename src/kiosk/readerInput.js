@@ -6,7 +6,7 @@ const MIN_READER_LENGTH = 3;
 // Readers type at 10 to 50 ms a character; people need more than 100 ms.
 const MAX_READER_INTERVAL_MS = 80;
 // Text that waited longer for its next keystroke is a stray key or a partial read.
-const KEYSTROKE_TIMEOUT_MS = 3000;
+export const KEYSTROKE_TIMEOUT_MS = 3000;
 
 // Control characters, white space, and the start and end sentinels that readers add.
 const FRAMING = '[\\x00-\\x20\\x7f*;?%#+=~^$]+';
