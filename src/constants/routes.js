@@ -68,3 +68,20 @@ export const TAB_ICONS = {
   [ROUTES.settings]: 'cog-outline',
   [ROUTES.more]: 'dots-horizontal',
 };
+
+// The kiosk shows one of these at a time and keeps no history.
+export const KIOSK_SCREENS = {
+  idle: 'idle',
+  qrScan: 'qrScan',
+  adminUnlock: 'adminUnlock',
+  action: 'action',
+  missedPunch: 'missedPunch',
+  earlyBreak: 'earlyBreak',
+  transfer: 'transfer',
+  attestation: 'attestation',
+  photo: 'photo',
+  confirmation: 'confirmation',
+  schedule: 'schedule',
+  hours: 'hours',
+  qrCode: 'qrCode',
+};

@@ -58,6 +58,12 @@ const FIXED_COLORS = {
   panelSecondaryText: '#D3DBE4',
   panelAccent: '#9CCDF7',
   panelWarning: '#FFC978',
+  inFill: '#0A7340',
+  outFill: '#2F3B57',
+  breakStartFill: '#8A5300',
+  breakEndFill: '#00696E',
+  transferFill: '#0062AD',
+  qrBackground: '#FFFFFF',
 };
 
 // Each tone (success, warning, danger, info, neutral) has a text color and a tint.

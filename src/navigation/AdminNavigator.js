@@ -15,7 +15,8 @@ const STACK_SCREENS = Object.entries(ADMIN_SCREENS).filter(
   ([name]) => !(name in TAB_ICONS),
 );
 
-export function AdminNavigator() {
+/** An unlocked kiosk adds extraScreens, by route name, and opens them through navigationRef. */
+export function AdminNavigator({navigationRef, extraScreens = {}}) {
   usePreferredLanguage();
   const settingsQuery = useSettings();
   if (!settingsQuery.data) {
@@ -24,12 +25,14 @@ export function AdminNavigator() {
   return (
     <TimeZoneContext value={settingsQuery.data.timeZone}>
       <LiveUpdatesProvider>
-        <NavigationRoot>
+        <NavigationRoot ref={navigationRef}>
           <Stack.Navigator screenOptions={{headerShown: false}}>
             <Stack.Screen name={ROUTES.adminTabs} component={AdminTabs} />
-            {STACK_SCREENS.map(([name, component]) => (
-              <Stack.Screen key={name} name={name} component={component} />
-            ))}
+            {[...STACK_SCREENS, ...Object.entries(extraScreens)].map(
+              ([name, component]) => (
+                <Stack.Screen key={name} name={name} component={component} />
+              ),
+            )}
           </Stack.Navigator>
         </NavigationRoot>
       </LiveUpdatesProvider>

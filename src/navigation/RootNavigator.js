@@ -1,8 +1,24 @@
 import {useSelector} from 'react-redux';
+import {KioskProvider} from '@providers/KioskProvider';
+import {useAdapters} from '@providers/ServicesProvider';
+import {selectRegistration} from '@store/kioskSlice';
 import {selectAdmin} from '@store/sessionSlice';
 import {AdminNavigator} from './AdminNavigator';
+import {KioskNavigator} from './KioskNavigator';
 import {SetupNavigator} from './SetupNavigator';
+import {UnlockedNavigator} from './UnlockedNavigator';
 
 export function RootNavigator() {
-  return useSelector(selectAdmin) ? <AdminNavigator /> : <SetupNavigator />;
+  const admin = useSelector(selectAdmin);
+  const registration = useSelector(selectRegistration);
+  const {KeepAwake} = useAdapters();
+  if (!registration) {
+    return admin ? <AdminNavigator /> : <SetupNavigator />;
+  }
+  return (
+    <KioskProvider key={registration.deviceId} registration={registration}>
+      <KeepAwake />
+      {admin ? <UnlockedNavigator /> : <KioskNavigator />}
+    </KioskProvider>
+  );
 }

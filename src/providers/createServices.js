@@ -2,7 +2,7 @@ import {createAdminRequester} from '@api/createAdminRequester';
 import {createQueryClient} from '@api/createQueryClient';
 import {createRequester} from '@api/createRequester';
 import {createStore} from '@store/createStore';
-import {restoreRegistration} from '@store/kioskSlice';
+import {restoreRegistration, selectRegistration} from '@store/kioskSlice';
 import {restorePreferences} from '@store/preferencesSlice';
 import {restoreSession} from '@store/sessionSlice';
 
@@ -18,8 +18,11 @@ export async function createServices(adapters, apiUrl) {
   await Promise.all([
     store.dispatch(restorePreferences()),
     store.dispatch(restoreRegistration()),
-    store.dispatch(restoreSession()),
   ]);
+  // A kiosk always starts locked.
+  if (!selectRegistration(store.getState())) {
+    await store.dispatch(restoreSession());
+  }
   return {
     adapters,
     apiUrl,

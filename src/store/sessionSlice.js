@@ -1,4 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {ApiError} from '@api/ApiError';
 
 const SECRET_NAME = 'session';
 
@@ -66,7 +67,7 @@ export const signUp =
   async (dispatch, getState, {sendRequest}) =>
     dispatch(saveSession(await sendRequest('POST', '/auth/signup', {body})));
 
-export const revokeSession =
+const revokeSession =
   session =>
   (dispatch, getState, {sendRequest}) =>
     sendRequest('POST', '/auth/logout', {token: session.refreshToken}).catch(
@@ -81,3 +82,18 @@ export const signOut = () => async (dispatch, getState) => {
     await dispatch(clearSession());
   }
 };
+
+/** Starts a session on a kiosk. Its tokens stay in memory. */
+export const unlockKiosk =
+  (body, orgId) =>
+  async (dispatch, getState, {sendRequest}) => {
+    const session = await sendRequest('POST', '/auth/login', {body});
+    if (session.admin.orgId !== orgId) {
+      dispatch(revokeSession(session));
+      throw new ApiError(403, {
+        code: 'other_organization',
+        message: `admin.orgId must be ${orgId}, got ${session.admin.orgId}`,
+      });
+    }
+    dispatch(sessionStarted(session));
+  };

@@ -1,13 +1,17 @@
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
+import {useQuery} from '@tanstack/react-query';
 import * as yup from 'yup';
 import {Button} from '@components/buttons/Button';
 import {AppText} from '@components/display/AppText';
+import {Banner} from '@components/feedback/Banner';
 import {TextField} from '@components/inputs/TextField';
 import {ROUTES} from '@constants/routes';
 import {FONTS, SIZES, SPACING} from '@constants/theme';
 import {useApiForm} from '@hooks/useApiForm';
+import {countUnsentPunches} from '@kiosk/createPunchQueue';
+import {useAdapters} from '@providers/ServicesProvider';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {registerDevice} from '@store/kioskSlice';
 import {SetupLayout} from './SetupLayout';
@@ -25,6 +29,12 @@ export function RegisterDeviceScreen({navigation}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const dispatch = useDispatch();
+  const {storage} = useAdapters();
+  const {data: unsentCount} = useQuery({
+    queryKey: ['unsentCount'],
+    queryFn: () => countUnsentPunches(storage),
+    gcTime: 0,
+  });
   const lengthMessage = t('setup.register.codeLength');
   const form = useApiForm({
     initialValues: {code: ''},
@@ -62,6 +72,13 @@ export function RegisterDeviceScreen({navigation}) {
           />
         </View>
       }>
+      {unsentCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="cloud-upload-outline"
+          message={t('setup.register.unsent', {count: unsentCount})}
+        />
+      )}
       <TextField
         {...codeProps}
         label={t('setup.register.code')}

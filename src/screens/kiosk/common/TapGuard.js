@@ -1,0 +1,25 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useTimeout} from '@hooks/useTimeout';
+import {createStyleHook} from '@providers/ThemeProvider';
+
+const GUARD_DURATION_MS = 400;
+
+/** Ignores taps briefly after changeKey changes, since they were aimed at the previous buttons. */
+export function TapGuard({changeKey, children}) {
+  const styles = useStyles();
+  const [acceptedKey, setAcceptedKey] = useState(changeKey);
+  const isGuarding = changeKey !== acceptedKey;
+  useTimeout(
+    isGuarding ? GUARD_DURATION_MS : null,
+    () => setAcceptedKey(changeKey),
+    changeKey,
+  );
+  return (
+    <View style={styles.container} pointerEvents={isGuarding ? 'none' : 'auto'}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(() => ({container: {flex: 1}}));

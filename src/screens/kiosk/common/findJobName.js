@@ -1,0 +1,3 @@
+export function findJobName(catalog, jobId) {
+  return catalog.jobs.find(job => job.id === jobId)?.name;
+}

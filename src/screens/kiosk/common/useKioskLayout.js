@@ -1,0 +1,27 @@
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SPACING} from '@constants/theme';
+import {useLayout} from '@hooks/useLayout';
+
+const MIN_TABLET_SIDE = 600;
+const MIN_SPACIOUS_SIDE = 760;
+
+/** Returns a kiosk screen's layout: its form factor, its gap, and its padding with safe areas. */
+export function useKioskLayout() {
+  const insets = useSafeAreaInsets();
+  const {width, height, isLandscape} = useLayout();
+  const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
+  const isSpacious = Math.min(width, height) >= MIN_SPACIOUS_SIDE;
+  const gutter = isSpacious ? 40 : SPACING.lg;
+  return {
+    isTablet,
+    isSpacious,
+    hasTwoPanes: isTablet && isLandscape,
+    gap: isSpacious ? 20 : SPACING.md,
+    padding: {
+      paddingTop: insets.top + gutter,
+      paddingBottom: insets.bottom + gutter,
+      paddingLeft: insets.left + gutter,
+      paddingRight: insets.right + gutter,
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import {useState} from 'react';
+import {ActivityIndicator} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '@components/buttons/IconButton';
+import {FONTS, SIZES, SPACING} from '@constants/theme';
+import {MAX_BADGE_LENGTH} from '@kiosk/readerInput';
+import {createStyleHook, useTheme} from '@providers/ThemeProvider';
+import {EntryDisplay} from '../common/EntryDisplay';
+import {DIGIT_ROWS, Keypad} from '../common/Keypad';
+import {useTypedText} from './ReaderProvider';
+
+const LETTER_ROWS = ['ABCDEF', 'GHIJKL', 'MNOPQR', 'STUVWX'].map(row => [
+  ...row,
+]);
+const MAX_LARGE_TEXT_LENGTH = 12;
+
+export function BadgeEntry({onSubmit, isBusy}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const [badgeId, setBadgeId] = useState('');
+  const [hasLetters, setHasLetters] = useState(false);
+  const displayedText = useTypedText() || badgeId;
+
+  function submitBadge() {
+    if (badgeId) {
+      setBadgeId('');
+      onSubmit(badgeId);
+    }
+  }
+
+  const widthFactor = hasLetters ? 2 : 1;
+  const modeKey = {
+    label: hasLetters ? '123' : 'ABC',
+    widthFactor,
+    onPress: () => setHasLetters(!hasLetters),
+  };
+  const submitKey = {
+    label: t('kiosk.continue'),
+    icon: 'arrow-right',
+    isPrimary: true,
+    widthFactor,
+    onPress: submitBadge,
+  };
+  const keypadProps = hasLetters
+    ? {
+        rows: [...LETTER_ROWS, [modeKey, 'Y', 'Z', submitKey]],
+        gap: SPACING.sm,
+        minKeyHeight: SIZES.control,
+        maxKeyHeight: 74,
+        fontSize: 26,
+      }
+    : {rows: [...DIGIT_ROWS, [modeKey, '0', submitKey]]};
+
+  return (
+    <>
+      <EntryDisplay
+        value={displayedText}
+        placeholder={t(isBusy ? 'kiosk.idle.checking' : 'kiosk.idle.badgeId')}
+        numberOfLines={2}
+        valueStyle={
+          displayedText.length <= MAX_LARGE_TEXT_LENGTH && styles.largeText
+        }
+        leading={isBusy && <ActivityIndicator color={colors.primaryText} />}
+        trailing={
+          <IconButton
+            icon="backspace-outline"
+            label={t('kiosk.keys.backspace')}
+            color="secondaryText"
+            size={SIZES.kioskTarget}
+            onPress={() => setBadgeId(badgeId.slice(0, -1))}
+          />
+        }
+      />
+      <Keypad
+        onCharacter={character =>
+          setBadgeId(text => (text + character).slice(0, MAX_BADGE_LENGTH))
+        }
+        {...keypadProps}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyleHook(() => ({
+  largeText: {
+    fontFamily: FONTS.medium,
+    fontSize: 32,
+    lineHeight: 48,
+    letterSpacing: 4,
+  },
+}));

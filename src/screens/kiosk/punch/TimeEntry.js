@@ -1,0 +1,67 @@
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '@components/buttons/IconButton';
+import {AppText} from '@components/display/AppText';
+import {FONTS, SIZES, SPACING} from '@constants/theme';
+import {splitTimeDigits} from '@kiosk/missedPunch';
+import {createStyleHook} from '@providers/ThemeProvider';
+import {EntryDisplay} from '../common/EntryDisplay';
+import {DIGIT_ROWS, Keypad} from '../common/Keypad';
+
+const MAX_DIGIT_COUNT = 4;
+
+/** A time typed on a keypad. It starts empty, so that the product never suggests a time. */
+export function TimeEntry({
+  value,
+  onChange,
+  isTwelveHourClock,
+  hasError,
+  style,
+}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {digits, meridiem} = value;
+  const {hourText, minuteText} = splitTimeDigits(digits);
+  const suffix = meridiem ? ` ${meridiem.toUpperCase()}` : '';
+  const [amKey, pmKey] = ['am', 'pm'].map(name => ({
+    label: name.toUpperCase(),
+    isPrimary: name === meridiem,
+    onPress: () => onChange({digits, meridiem: name}),
+  }));
+  return (
+    <View style={[styles.entry, style]}>
+      <AppText variant="heading">{t('kiosk.missed.time')}</AppText>
+      <EntryDisplay
+        value={digits && `${hourText}:${minuteText}${suffix}`}
+        placeholder={t('kiosk.missed.timePlaceholder')}
+        hasError={hasError}
+        valueStyle={styles.time}
+        trailing={
+          <IconButton
+            icon="backspace-outline"
+            label={t('kiosk.keys.backspace')}
+            color="secondaryText"
+            size={SIZES.kioskTarget}
+            onPress={() => onChange({meridiem, digits: digits.slice(0, -1)})}
+          />
+        }
+      />
+      <Keypad
+        isOutlined
+        gap={SPACING.sm}
+        rows={[...DIGIT_ROWS, isTwelveHourClock ? [amKey, '0', pmKey] : ['0']]}
+        onCharacter={digit =>
+          onChange({
+            meridiem,
+            digits: (digits + digit).slice(0, MAX_DIGIT_COUNT),
+          })
+        }
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(() => ({
+  entry: {flexGrow: 1, gap: SPACING.sm},
+  time: {fontFamily: FONTS.medium, fontSize: 32, lineHeight: 48},
+}));
