@@ -1,0 +1,272 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {createWorkplace, MINUTE_MS, skipTime} from '../support/createWorkplace';
+import {
+  completePunch,
+  getButton,
+  pressControl,
+  pressKeys,
+  renderKiosk,
+  swipeBadge,
+  waitForTime,
+} from '../support/renderKiosk';
+
+const BADGE_ID = '004217';
+const PUNCH_LABELS = [
+  'Clock in',
+  'Clock out',
+  'Start break',
+  'End break',
+  'Transfer',
+];
+
+let workplace;
+let associate;
+
+beforeEach(() => {
+  workplace = createWorkplace({minBreakMinutes: 30});
+  associate = workplace.addAssociate();
+});
+
+const getLastPunch = () => workplace.listPunches().at(-1);
+
+/** Renders the kiosk, makes the given punches, and identifies the associate again. */
+async function openActionScreen(...previousLabels) {
+  await renderKiosk(workplace);
+  for (const label of previousLabels) {
+    await completePunch(BADGE_ID, label);
+  }
+  await swipeBadge(BADGE_ID);
+}
+
+function addQuestion(fields) {
+  return workplace.addRow('questions', {
+    text: 'Any injury?',
+    type: 'yesno',
+    options: [],
+    appliesTo: ['in'],
+    required: true,
+    flaggedAnswers: [],
+    order: workplace.organization.questions.size,
+    ...fields,
+  });
+}
+
+test.each([
+  [[], ['Clock in']],
+  [['Clock in'], ['Clock out', 'Start break', 'Transfer']],
+  [
+    ['Clock in', 'Start break'],
+    ['Clock out', 'End break'],
+  ],
+])('after %j enables only %j', async (previousLabels, expectedLabels) => {
+  await openActionScreen(...previousLabels);
+
+  const enabledLabels = PUNCH_LABELS.filter(
+    name => !screen.queryByRole('button', {name, disabled: true}),
+  );
+  expect(enabledLabels).toEqual(expectedLabels);
+});
+
+test('records one punch for a double tap', async () => {
+  await openActionScreen();
+  const button = getButton('Clock in');
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await waitForTime();
+
+  expect(workplace.listPunches()).toHaveLength(1);
+});
+
+test('confirms without waiting for the server', async () => {
+  await openActionScreen();
+  workplace.switches.delayMs = 5000;
+
+  await pressControl('Clock in');
+
+  expect(screen.getByText('Clocked in')).toBeOnTheScreen();
+});
+
+test('shows an error instead of a confirmation when the write fails', async () => {
+  await openActionScreen();
+  jest
+    .spyOn(workplace.adapters.storage, 'setMany')
+    .mockRejectedValue(new Error('Disk full'));
+
+  await pressControl('Clock in');
+
+  expect(screen.getByText(/Your punch was not saved/)).toBeOnTheScreen();
+  expect(getButton('Clock in')).toBeEnabled();
+});
+
+test('returns to Idle 4 s after the confirmation', async () => {
+  await renderKiosk(workplace);
+
+  await completePunch(BADGE_ID, 'Clock in');
+
+  expect(screen.getByText('Enter your badge ID')).toBeOnTheScreen();
+});
+
+test('shows the scheduled job on the confirmation', async () => {
+  const job = workplace.addRow('jobs', {
+    code: 'RCV',
+    name: 'Receiving',
+    type: 'job',
+  });
+  const times = {date: '2026-06-01', start: '08:00', end: '16:30'};
+  workplace.addRow('shifts', {
+    associateId: associate.id,
+    jobId: job.id,
+    ...times,
+  });
+  await openActionScreen();
+
+  await pressControl('Clock in');
+
+  expect(screen.getByText('Receiving')).toBeOnTheScreen();
+});
+
+test('records nothing when the associate stays on a short break', async () => {
+  await openActionScreen('Clock in', 'Start break');
+  await pressControl('End break');
+
+  await pressControl('Stay on break');
+
+  expect(getLastPunch().type).toBe('breakStart');
+});
+
+describe('clocking out on break', () => {
+  async function startClockOut() {
+    await openActionScreen('Clock in', 'Start break');
+    skipTime(30 * MINUTE_MS);
+    await pressControl('Clock out');
+  }
+
+  test('records breakEnd and out at the same time', async () => {
+    await startClockOut();
+
+    const {punchTime} = getLastPunch();
+    expect(workplace.listPunches().slice(2)).toMatchObject([
+      {type: 'breakEnd', punchTime, rejectReason: null},
+      {type: 'out', punchTime, rejectReason: null},
+    ]);
+  });
+
+  test('asks the questions of both types', async () => {
+    addQuestion({text: 'Full break?', appliesTo: ['breakEnd']});
+    addQuestion({text: 'Any injury?', appliesTo: ['out']});
+    await startClockOut();
+
+    await pressControl('Yes', 'radio');
+    await pressControl('Next');
+    await pressControl('No', 'radio');
+    await pressControl('Submit');
+
+    expect(workplace.listPunches().slice(2)).toMatchObject([
+      {answers: [{questionText: 'Full break?', answer: 'yes'}]},
+      {answers: [{questionText: 'Any injury?', answer: 'no'}]},
+    ]);
+  });
+});
+
+describe('attestation', () => {
+  async function openQuestions(...questions) {
+    questions.forEach(addQuestion);
+    await openActionScreen();
+    await pressControl('Clock in');
+  }
+
+  test('marks an answer that is configured as flagged', async () => {
+    await openQuestions({
+      type: 'choice',
+      options: ['Fine', 'Hurt'],
+      flaggedAnswers: ['Hurt'],
+    });
+
+    await pressControl('Hurt', 'radio');
+    await pressControl('Submit');
+
+    expect(getLastPunch().answers).toMatchObject([
+      {answer: 'Hurt', flagged: true},
+    ]);
+  });
+
+  test('takes text from the on-screen keyboard', async () => {
+    await openQuestions({type: 'text'});
+
+    await pressKeys(['B', 'a', 'y', 'Space', '123', '4']);
+    await pressControl('Submit');
+
+    expect(getLastPunch().answers).toMatchObject([{answer: 'Bay 4'}]);
+  });
+
+  test('stores no answer for a skipped optional question', async () => {
+    await openQuestions({required: false});
+    await pressControl('Yes', 'radio');
+
+    await pressControl('Skip');
+
+    expect(getLastPunch().answers).toEqual([]);
+  });
+
+  test('keeps the earlier answer after Back', async () => {
+    await openQuestions({}, {text: 'Safe shoes?'});
+    await pressControl('Yes', 'radio');
+    await pressControl('Next');
+
+    await pressControl('Back');
+
+    expect(screen.getByRole('radio', {name: 'Yes'})).toBeChecked();
+  });
+
+  test('does not ask an inactive question', async () => {
+    await openQuestions({active: false});
+
+    expect(screen.getByText('Clocked in')).toBeOnTheScreen();
+  });
+
+  test('keeps reader input out of a text answer', async () => {
+    await openQuestions({type: 'text'});
+    await waitForTime(2000);
+
+    await swipeBadge(BADGE_ID);
+
+    expect(screen.getByText('Type your answer')).toBeOnTheScreen();
+  });
+
+  test('records nothing after a timeout, and says so', async () => {
+    await openQuestions({});
+
+    await waitForTime(30_000);
+
+    expect(workplace.listPunches()).toEqual([]);
+    expect(screen.getByText(/Your punch was not recorded/)).toBeOnTheScreen();
+  });
+});
+
+describe('transfer', () => {
+  test('is hidden when transfers are off', async () => {
+    workplace.organization.settings.transfersEnabled = false;
+
+    await openActionScreen('Clock in');
+
+    expect(screen.queryByRole('button', {name: 'Transfer'})).toBeNull();
+  });
+
+  test('finds a job among 500 by search', async () => {
+    for (let index = 0; index < 500; index++) {
+      workplace.addRow('jobs', {
+        code: `J${index}`,
+        name: `Line ${index}`,
+        type: 'job',
+      });
+    }
+    await openActionScreen('Clock in');
+    await pressControl('Transfer');
+    fireEvent.press(screen.getByLabelText('Search'));
+
+    await pressKeys(['123', '4', '9', '9']);
+
+    expect(screen.getAllByRole('radio')).toHaveLength(1);
+  });
+});
