@@ -38,3 +38,66 @@ test('asks before discarding edits', async ({app, organization}) => {
 
   await expect(app.getText('Discard your changes?')).toBeVisible();
 });
+
+async function openEditor(app, organization, associate) {
+  await app.signIn(organization);
+  await app.openTab('Associates');
+  await app.getText(associate.displayName).click();
+}
+
+for (const readerText of [';004217?', '*004217']) {
+  test(`reads ${readerText} into the badge field without saving`, async ({
+    app,
+    organization,
+  }) => {
+    await app.signIn(organization);
+    await app.openTab('Associates');
+    await app.getButton('Add associate').click();
+
+    await app.getInput('Badge ID').pressSequentially(`${readerText}\n`);
+
+    await expect(app.getInput('Badge ID')).toHaveValue('004217');
+    await expect(app.getText('This is required')).toBeHidden();
+  });
+}
+
+test('reactivates an associate', async ({app, organization}) => {
+  const associate = await organization.createAssociate({active: false});
+  await openEditor(app, organization, associate);
+
+  await app.getButton('Reactivate').click();
+
+  await expect(app.getText('Maya Santos saved')).toBeVisible();
+  expect(
+    (await organization.api.get(`/associates/${associate.id}`)).active,
+  ).toBe(true);
+});
+
+test('revokes a QR code', async ({app, organization}) => {
+  const associate = await organization.createAssociate();
+  const device = await organization.registerDevice();
+  const oldCode = await device.api.get(`/qr/${associate.id}`);
+  await openEditor(app, organization, associate);
+
+  await app.getButton('Revoke').click();
+  await app.getButton('Revoke code').click();
+
+  await expect(app.getText('QR code revoked')).toBeVisible();
+  expect(await device.api.get(`/qr/${associate.id}`)).not.toEqual(oldCode);
+});
+
+test('deactivates instead of deleting an associate with punches', async ({
+  app,
+  organization,
+}) => {
+  const associate = await organization.createAssociate();
+  await (await organization.registerDevice()).sendPunch(associate, 'in');
+  await openEditor(app, organization, associate);
+
+  await app.getButton('Delete associate').click();
+  await app.getButton('Delete').click();
+
+  await expect(
+    app.getText('Maya Santos has punches and is now inactive'),
+  ).toBeVisible();
+});

@@ -11,6 +11,16 @@ test('list and editor', async ({app, t, demo, captureScreen}) => {
   await captureScreen('associate-delete');
 });
 
+test('inactive', async ({app, t, organization, captureScreen}) => {
+  await organization.createAssociate({active: false});
+  await app.signIn(organization);
+  await app.openTab('Associates');
+  await app.getText('Maya Santos').click();
+  await captureScreen('associate-inactive');
+  await app.getButton(t('associates.qr.revoke')).click();
+  await captureScreen('associate-revoke-qr');
+});
+
 test('empty', async ({app, t, organization, captureScreen}) => {
   await app.signIn(organization);
   await app.openTab('Associates');

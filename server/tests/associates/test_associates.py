@@ -36,6 +36,13 @@ def test_search_ignores_accents_and_word_order(tenant):
     assert list_names(tenant.client, search="munoz JOSÉ") == ["José Muñoz"]
 
 
+@pytest.mark.parametrize("search", ["ab1", "p-7"])
+def test_search_matches_an_id_prefix_in_any_letter_case(tenant, search):
+    create_associate(tenant, badgeId="AB12", payrollId="P-77")
+
+    assert list_names(tenant.client, search=search) == ["Maya Santos"]
+
+
 def test_search_treats_wildcards_as_text(admin_client, associate):
     assert list_names(admin_client, search="%") == []
 

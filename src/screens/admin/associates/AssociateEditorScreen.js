@@ -2,15 +2,14 @@ import {useTranslation} from 'react-i18next';
 import * as yup from 'yup';
 import {useDeleteAssociate, useSaveAssociate} from '@api/associates';
 import {Button} from '@components/buttons/Button';
-import {Card} from '@components/cards/Card';
-import {EmailField} from '@components/inputs/EmailField';
-import {SwitchField} from '@components/inputs/SwitchField';
-import {TextField} from '@components/inputs/TextField';
 import {FormScreen} from '@components/layout/FormScreen';
 import {useApiForm} from '@hooks/useApiForm';
 import {useConfirmedAction} from '@hooks/useConfirmedAction';
 import {useToast} from '@providers/ToastProvider';
 import {buildFieldSchema} from '@utils/fieldSchemas';
+import {AssociateFields} from './AssociateFields';
+import {AssociateStatusCard} from './AssociateStatusCard';
+import {QrCodeCard} from './QrCodeCard';
 
 function buildValidationSchema(t) {
   return yup.object({
@@ -56,6 +55,11 @@ export function AssociateEditorScreen({navigation, route}) {
     },
   });
 
+  async function reactivateAssociate() {
+    await form.setFieldValue('active', true);
+    form.submitForm();
+  }
+
   function confirmDeletion() {
     const name = associate.displayName;
     runConfirmedAction(
@@ -80,39 +84,15 @@ export function AssociateEditorScreen({navigation, route}) {
       title={associate?.displayName ?? t('associates.editor.newTitle')}
       form={form}
       isClosing={deleteAssociate.isPending || deleteAssociate.isSuccess}>
-      <Card>
-        <TextField
-          label={t('associates.editor.name')}
-          autoCapitalize="words"
-          autoCorrect={false}
-          {...form.getInputProps('displayName')}
+      {associate && (
+        <AssociateStatusCard
+          associate={associate}
+          isSaving={form.isSubmitting}
+          onReactivate={reactivateAssociate}
         />
-        <TextField
-          label={t('associates.editor.badgeId')}
-          hint={t('associates.editor.badgeHint')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          {...form.getInputProps('badgeId')}
-        />
-        <EmailField
-          label={t('common.optional', {label: t('common.email')})}
-          hint={t('associates.editor.emailHint')}
-          {...form.getInputProps('email')}
-        />
-        <TextField
-          label={t('common.optional', {
-            label: t('associates.editor.payrollId'),
-          })}
-          autoCapitalize="none"
-          autoCorrect={false}
-          {...form.getInputProps('payrollId')}
-        />
-        <SwitchField
-          label={t('associates.editor.active')}
-          hint={t('associates.editor.activeHint')}
-          {...form.getInputProps('active')}
-        />
-      </Card>
+      )}
+      <AssociateFields form={form} />
+      {associate && <QrCodeCard associate={associate} />}
       {associate && (
         <Button
           variant="dangerOutline"

@@ -32,6 +32,7 @@ export function AssociatesScreen({navigation, route}) {
   });
   const openEditor = associate =>
     navigation.navigate(ROUTES.associateEditor, {associate});
+  const openImport = () => navigation.navigate(ROUTES.associateImport);
 
   const emptyState =
     filter === 'all' && !debouncedSearch ? (
@@ -42,6 +43,11 @@ export function AssociatesScreen({navigation, route}) {
         <Button
           label={t('associates.empty.action')}
           onPress={() => openEditor()}
+        />
+        <Button
+          variant="text"
+          label={t('associates.empty.importAction')}
+          onPress={openImport}
         />
       </EmptyState>
     ) : (
@@ -56,12 +62,19 @@ export function AssociatesScreen({navigation, route}) {
     <Screen
       title={t('tabs.Associates')}
       actions={
-        <HeaderAction
-          isPrimary
-          icon="plus"
-          label={t('associates.add')}
-          onPress={() => openEditor()}
-        />
+        <>
+          <HeaderAction
+            icon="file-upload-outline"
+            label={t('associates.import')}
+            onPress={openImport}
+          />
+          <HeaderAction
+            isPrimary
+            icon="plus"
+            label={t('associates.add')}
+            onPress={() => openEditor()}
+          />
+        </>
       }
       toolbar={
         <>
