@@ -11,6 +11,7 @@ from tests.factories import (
     send_punch,
 )
 from tests.imports.files import get_counts, get_names_by_badge, list_associates, send_file
+from timecard.imports.writing import BATCH_SIZE
 
 FULL_FILE = "Name,Badge ID,Email,Payroll ID,Active\nAnn Lee,1001,Ann@Example.com,007,no\n"
 
@@ -116,9 +117,21 @@ def test_concurrent_imports_add_each_badge_once(tenant):
     assert len(list_associates(tenant)) == 2
 
 
-def test_group_lists_1000_rows_and_counts_all(tenant):
-    content = "Name,Badge\n" + "".join(f"Ann,{number}\n" for number in range(1001))
+def build_long_file(name, row_count):
+    return "Name,Badge\n" + "".join(f"{name},{number}\n" for number in range(row_count))
 
-    added = send_file(tenant, content).json["added"]
+
+def test_group_lists_1000_rows_and_counts_all(tenant):
+    added = send_file(tenant, build_long_file("Ann", 1001)).json["added"]
 
     assert (added["count"], len(added["rows"])) == (1001, 1000)
+
+
+def test_every_batch_is_stored(tenant):
+    row_count = BATCH_SIZE + 1
+    send_file(tenant, build_long_file("Ann", row_count))
+    send_file(tenant, build_long_file("Bo", row_count))
+
+    response = send_file(tenant, build_long_file("Bo", row_count), dryRun=True)
+
+    assert get_counts(response) == {"unchanged": row_count}

@@ -1,73 +1,84 @@
-"""Stores a plan with a fixed number of statements."""
+"""Stores a plan with one statement for each batch of rows."""
 
+from collections.abc import Iterator, Sequence
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Text, Uuid, any_, func, insert, literal, select, update
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    TableValuedAlias,
+    Uuid,
+    any_,
+    func,
+    insert,
+    literal,
+    select,
+    update,
+)
 
-from timecard.associates.models import Associate
+from timecard.associates.models import Associate, generate_qr_token
 from timecard.associates.operations import build_activation_values
 from timecard.database import db, translate_constraint_errors
 from timecard.errors import ConflictError
 from timecard.imports.planning import PlannedRow
 
 TEXT_ATTRIBUTES = ("display_name", "email", "payroll_id")
-# Bounds the time for which preparing one statement occupies the web worker.
-INSERT_BATCH_SIZE = 500
+INSERTED_ATTRIBUTES = ("id", "org_id", "qr_token", "badge_id", "active", *TEXT_ATTRIBUTES)
+# Bounds the time for which encoding one statement's parameters occupies the web worker.
+BATCH_SIZE = 2000
+
+Values = dict[str, Any]
 
 
 def insert_associates(org_id: UUID, planned_rows: list[PlannedRow]) -> None:
-    defaults = {"org_id": org_id, "email": None, "payroll_id": None, "active": True}
+    rows: list[Values] = [
+        {"id": uuid4(), "org_id": org_id, "qr_token": generate_qr_token(), "active": True}
+        | planned_row.row.values
+        for planned_row in planned_rows
+    ]
     # A fixed order keeps concurrent imports from deadlocking on the unique index.
-    rows = sorted(
-        (defaults | planned_row.row.values for planned_row in planned_rows),
-        key=lambda values: str(values["badge_id"]).upper(),
-    )
+    rows.sort(key=lambda values: values["badge_id"].upper())
     error = ConflictError("import_conflict", "A badgeId of the file was added concurrently")
     with translate_constraint_errors({"uq_associates_org_id_badge_id": error}):
-        for start in range(0, len(rows), INSERT_BATCH_SIZE):
-            db.session.connection().execute(
-                insert(Associate), rows[start : start + INSERT_BATCH_SIZE]
-            )
+        for batch in build_batches(rows, INSERTED_ATTRIBUTES):
+            statement = insert(Associate).from_select(INSERTED_ATTRIBUTES, select(batch))
+            db.session.connection().execute(statement)
 
 
 def update_associates(planned_rows: list[PlannedRow]) -> None:
-    changes_by_id = {row.associate.id: row.changes for row in planned_rows if row.associate}
+    rows = [row.changes | {"id": row.associate.id} for row in planned_rows if row.associate]
+    connection = db.session.connection()
     # Punch batches also lock associates in id order, so the two cannot deadlock.
-    db.session.execute(
+    connection.execute(
         select(literal(1))
-        .where(Associate.id == any_(build_id_array(list(changes_by_id))))
+        .where(build_id_condition(rows))
         .order_by(Associate.id)
         .with_for_update(key_share=True)
     )
-    update_text_columns(changes_by_id)
+    for batch in build_batches(rows, ("id", *TEXT_ATTRIBUTES)):
+        values = {
+            name: func.coalesce(batch.c[name], getattr(Associate, name)) for name in TEXT_ATTRIBUTES
+        }
+        connection.execute(update(Associate).where(Associate.id == batch.c.id).values(values))
     for active in (True, False):
-        ids = [key for key, changes in changes_by_id.items() if changes.get("active") is active]
-        db.session.connection().execute(
+        connection.execute(
             update(Associate)
-            .where(Associate.id == any_(build_id_array(ids)))
+            .where(build_id_condition([row for row in rows if row.get("active") is active]))
             .values(active=active, **build_activation_values(active))
         )
 
 
-def update_text_columns(changes_by_id: dict[UUID, dict[str, Any]]) -> None:
-    """An attribute without a change is null in its array, and keeps the stored value."""
-    arrays = [
-        literal([changes.get(name) for changes in changes_by_id.values()], ARRAY(Text))
-        for name in TEXT_ATTRIBUTES
-    ]
-    source = (
-        func.unnest(build_id_array(list(changes_by_id)), *arrays)
-        .table_valued("id", *TEXT_ATTRIBUTES)
-        .render_derived()
-    )
-    values = {
-        name: func.coalesce(source.c[name], getattr(Associate, name)) for name in TEXT_ATTRIBUTES
-    }
-    db.session.connection().execute(
-        update(Associate).where(Associate.id == source.c.id).values(values)
-    )
+def build_batches(rows: list[Values], names: Sequence[str]) -> Iterator[TableValuedAlias]:
+    """Yield the rows as SQL tables with the columns `names`; an absent value is null."""
+    for start in range(0, len(rows), BATCH_SIZE):
+        batch = rows[start : start + BATCH_SIZE]
+        arrays = [
+            literal([row.get(name) for row in batch], ARRAY(getattr(Associate, name).type))
+            for name in names
+        ]
+        yield func.unnest(*arrays).table_valued(*names).render_derived()
 
 
-def build_id_array(ids: list[UUID]) -> Any:
-    return literal(ids, ARRAY(Uuid))
+def build_id_condition(rows: list[Values]) -> ColumnElement[bool]:
+    return Associate.id == any_(literal([row["id"] for row in rows], ARRAY(Uuid)))
