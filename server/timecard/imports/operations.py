@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from gevent.threadpool import ThreadPoolExecutor
 from pydantic.alias_generators import to_camel
 from sqlalchemy import select
 
@@ -12,6 +11,7 @@ from timecard.imports.planning import PlannedRow, StoredAssociate, plan_import
 from timecard.imports.rows import parse_rows
 from timecard.imports.schemas import FieldChange, ImportGroup, ImportResponse, ImportRowResponse
 from timecard.imports.tables import Table
+from timecard.imports.threads import run_in_thread
 from timecard.imports.writing import insert_associates, update_associates
 from timecard.imports.xlsx_reader import read_xlsx_table
 from timecard.live.changes import record_change
@@ -22,11 +22,9 @@ MAX_LISTED_ROW_COUNT = 1000
 
 def import_associates(org_id: UUID, content: bytes, *, dry_run: bool) -> ImportResponse:
     """Add and update associates from a CSV or XLSX file, skipping its refused rows."""
-    # On a native thread, seconds of parsing do not block the gevent worker's other requests.
-    with ThreadPoolExecutor(1) as executor:
-        table = executor.submit(read_table, content).result()
-        rows = executor.submit(parse_rows, table).result()
-        plan = executor.submit(plan_import, rows, list_stored_associates(org_id)).result()
+    table = run_in_thread(read_table, content)
+    rows = run_in_thread(parse_rows, table)
+    plan = run_in_thread(plan_import, rows, list_stored_associates(org_id))
     if not dry_run and (plan["added"] or plan["updated"]):
         insert_associates(org_id, plan["added"])
         update_associates(plan["updated"])
