@@ -3,6 +3,7 @@ import {ROUTES} from '@constants/routes';
 import {usePreferredLanguage} from '@hooks/usePreferredLanguage';
 import {CreateOrganizationScreen} from '@screens/setup/CreateOrganizationScreen';
 import {RegisterDeviceScreen} from '@screens/setup/RegisterDeviceScreen';
+import {ResetPasswordScreen} from '@screens/setup/ResetPasswordScreen';
 import {SignInScreen} from '@screens/setup/SignInScreen';
 import {NavigationRoot} from './NavigationRoot';
 
@@ -18,6 +19,10 @@ export function SetupNavigator() {
           component={RegisterDeviceScreen}
         />
         <Stack.Screen name={ROUTES.signIn} component={SignInScreen} />
+        <Stack.Screen
+          name={ROUTES.resetPassword}
+          component={ResetPasswordScreen}
+        />
         <Stack.Screen
           name={ROUTES.createOrganization}
           component={CreateOrganizationScreen}

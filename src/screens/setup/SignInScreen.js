@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
+import {Button} from '@components/buttons/Button';
+import {ROUTES} from '@constants/routes';
 import {signIn} from '@store/sessionSlice';
 import {SignInForm} from './SignInForm';
 
@@ -13,6 +15,13 @@ export function SignInScreen({navigation}) {
       isAutofillEnabled
       onBack={() => navigation.goBack()}
       onSubmit={credentials => dispatch(signIn(credentials))}
+      footer={
+        <Button
+          variant="text"
+          label={t('accounts.reset.link')}
+          onPress={() => navigation.navigate(ROUTES.resetPassword)}
+        />
+      }
     />
   );
 }

@@ -1,0 +1,47 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import * as yup from 'yup';
+import {useChangePassword} from '@api/accounts';
+import {Card} from '@components/cards/Card';
+import {Banner} from '@components/feedback/Banner';
+import {NewPasswordField} from '@components/inputs/NewPasswordField';
+import {PasswordField} from '@components/inputs/PasswordField';
+import {FormScreen} from '@components/layout/FormScreen';
+import {useApiForm} from '@hooks/useApiForm';
+import {useToast} from '@providers/ToastProvider';
+import {buildFieldSchema} from '@utils/fieldSchemas';
+
+export function ChangePasswordScreen({navigation}) {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const changePassword = useChangePassword();
+  const newPasswordRef = useRef(null);
+  const form = useApiForm({
+    initialValues: {currentPassword: '', newPassword: ''},
+    validationSchema: yup.object({
+      currentPassword: buildFieldSchema(t, 'PasswordChange.currentPassword'),
+      newPassword: buildFieldSchema(t, 'PasswordChange.newPassword'),
+    }),
+    fieldsByErrorCode: {wrong_password: 'currentPassword'},
+    async onSubmit(values) {
+      await changePassword.mutateAsync(values);
+      showToast(t('accounts.passwordChanged'));
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen title={t('accounts.changePassword.title')} form={form}>
+      <Card>
+        <PasswordField
+          label={t('accounts.changePassword.currentPassword')}
+          autoComplete="current-password"
+          enterKeyHint="next"
+          onSubmitEditing={() => newPasswordRef.current.focus()}
+          {...form.getInputProps('currentPassword')}
+        />
+        <NewPasswordField ref={newPasswordRef} form={form} />
+      </Card>
+      <Banner message={t('accounts.changePassword.notice')} />
+    </FormScreen>
+  );
+}
