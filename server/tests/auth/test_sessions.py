@@ -92,3 +92,10 @@ def test_logout_revokes_both_tokens(app, tenant):
 
     assert refresh_client.post("/auth/refresh").json["code"] == "session_revoked"
     assert tenant.client.get("/settings").json["code"] == "session_revoked"
+
+
+def test_refresh_token_expires_after_30_days(app, tenant):
+    with time_machine.travel(timedelta(days=30, seconds=1)):
+        response = create_client(app, tenant.refresh_token).post("/auth/refresh")
+
+    assert response.json["code"] == "token_expired"

@@ -3,19 +3,28 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any, Generic, TypeVar
+from datetime import datetime, time
+from typing import Annotated, Any, Generic, TypeVar
 
-from pydantic import Field, TypeAdapter
+from pydantic import AfterValidator, Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
-from timecard.api.schemas import ApiModel
+from timecard.api.schemas import TEXT_PATTERN, ApiModel, Instant
 from timecard.database import db
 from timecard.errors import InvalidFieldError
 
 ItemT = TypeVar("ItemT")
 SortColumns = Sequence[InstrumentedAttribute[Any]]
+
+# A cursor is client input, so its values are limited to what PostgreSQL accepts.
+CURSOR_VALUE_TYPES: dict[type, object] = {
+    str: Annotated[str, Field(pattern=TEXT_PATTERN)],
+    int: Annotated[int, Field(ge=-(2**31), lt=2**31)],
+    datetime: Instant,
+    time: Annotated[time, AfterValidator(lambda value: value.replace(tzinfo=None))],
+}
 
 
 class PageQuery(ApiModel):
@@ -58,7 +67,8 @@ def encode_cursor(row: object, sort_columns: SortColumns) -> str:
 
 
 def decode_cursor(cursor: str, sort_columns: SortColumns) -> tuple[Any, ...]:
-    value_types = tuple(column.type.python_type for column in sort_columns)
+    python_types = [column.type.python_type for column in sort_columns]
+    value_types = tuple(CURSOR_VALUE_TYPES.get(item, item) for item in python_types)
     adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(tuple[value_types])  # type: ignore[valid-type]
     try:
         return adapter.validate_json(urlsafe_b64decode(cursor))

@@ -1,14 +1,26 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import AfterValidator, StringConstraints
 
 from timecard.api.schemas import ApiModel, Email, Name
 from timecard.auth.models import AdminRole
 from timecard.organizations.schemas import TimeZone
 
-NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=128)]
-Password = Annotated[str, StringConstraints(min_length=1, max_length=128)]
+
+def validate_password(password: str) -> str:
+    # HMAC pads its key with NUL, so trailing NULs would count toward min_length and add nothing.
+    if "\x00" in password:
+        raise ValueError("must not contain the NUL character")
+    return password
+
+
+NewPassword = Annotated[
+    str, StringConstraints(min_length=8, max_length=128), AfterValidator(validate_password)
+]
+Password = Annotated[
+    str, StringConstraints(min_length=1, max_length=128), AfterValidator(validate_password)
+]
 
 
 class SignupRequest(ApiModel):
