@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useNavigation} from '@react-navigation/native';
 import {useAdmins} from '@api/accounts';
-import {useAdminList} from '@api/queryHooks';
+import {useSites} from '@api/sites';
 import {Card} from '@components/cards/Card';
 import {getTimeZoneLabel} from '@components/inputs/TimeZoneField';
 import {ROUTES} from '@constants/routes';
@@ -12,7 +12,7 @@ import {SettingRow} from './SettingRow';
 export function OrganizationCard({settings}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const sites = useAdminList('/sites').data;
+  const sites = useSites().data;
   const admins = useAdmins().data;
   const methodNames = IDENTIFICATION_FIELDS.filter(name => settings[name]);
   return (
@@ -40,7 +40,7 @@ export function OrganizationCard({settings}) {
       />
       <SettingRow
         icon="map-marker-outline"
-        title={t('settings.sites')}
+        title={t('devices.sites.title')}
         values={sites?.map(site => site.name)}
         onPress={() => navigation.navigate(ROUTES.sites)}
       />
