@@ -6,10 +6,13 @@ import {Icon} from '@components/display/Icon';
 import {PHONE_TAB_ROUTES, ROUTES, TAB_ICONS} from '@constants/routes';
 import {RADII, SPACING} from '@constants/theme';
 import {createStyleHook} from '@providers/ThemeProvider';
+import {TabBadge} from './TabBadge';
+import {useTabBadges} from './useTabBadges';
 
 export function BottomBar({state, navigation, insets}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const badges = useTabBadges();
   const currentName = state.routeNames[state.index];
   const selectedName = PHONE_TAB_ROUTES.includes(currentName)
     ? currentName
@@ -25,10 +28,12 @@ export function BottomBar({state, navigation, insets}) {
             role="tab"
             aria-label={t(`tabs.${name}`)}
             aria-selected={isSelected}
+            accessibilityHint={badges[name]?.hint}
             onPress={() => navigation.navigate(name)}
             style={styles.item}>
             <View style={[styles.icon, isSelected && styles.selected]}>
               <Icon name={TAB_ICONS[name]} color={color} />
+              <TabBadge count={badges[name]?.count} style={styles.badge} />
             </View>
             <AppText
               variant="label"
@@ -59,5 +64,6 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: RADII.round,
   },
   selected: {backgroundColor: colors.infoTint},
+  badge: {position: 'absolute', top: -SPACING.xs, left: SPACING.xxl},
   label: {fontSize: 12},
 }));

@@ -7,10 +7,13 @@ import {Logo} from '@components/display/Logo';
 import {ROUTES, TAB_ICONS} from '@constants/routes';
 import {RADII, SIZES, SPACING} from '@constants/theme';
 import {createStyleHook} from '@providers/ThemeProvider';
+import {TabBadge} from './TabBadge';
+import {useTabBadges} from './useTabBadges';
 
 export function Sidebar({state, navigation, insets}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const badges = useTabBadges();
   const currentName = state.routeNames[state.index];
   const names = state.routeNames.filter(name => name !== ROUTES.more);
   return (
@@ -38,12 +41,14 @@ export function Sidebar({state, navigation, insets}) {
               role="tab"
               aria-label={t(`tabs.${name}`)}
               aria-selected={isSelected}
+              accessibilityHint={badges[name]?.hint}
               onPress={() => navigation.navigate(name)}
               style={[styles.item, isSelected && styles.selected]}>
               <Icon name={TAB_ICONS[name]} color={color} />
               <AppText variant="bodyStrong" color={color} style={styles.label}>
                 {t(`tabs.${name}`)}
               </AppText>
+              <TabBadge count={badges[name]?.count} />
             </Touchable>
           );
         })}

@@ -1,1 +1,8 @@
-export default {};
+import {ROUTES} from '@constants/routes';
+import {DashboardScreen} from './DashboardScreen';
+import {LateAssociatesScreen} from './LateAssociatesScreen';
+
+export default {
+  [ROUTES.dashboard]: DashboardScreen,
+  [ROUTES.lateAssociates]: LateAssociatesScreen,
+};

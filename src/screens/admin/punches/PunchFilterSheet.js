@@ -1,0 +1,89 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '@components/buttons/Button';
+import {Row} from '@components/layout/Row';
+import {AssociatePicker} from '@components/sheets/AssociatePicker';
+import {DateTimePicker} from '@components/sheets/DateTimePicker';
+import {Sheet} from '@components/sheets/Sheet';
+import {useFormatters} from '@hooks/useFormatters';
+import {createStyleHook} from '@providers/ThemeProvider';
+import {PunchFilterFields} from './PunchFilterFields';
+import {DEFAULT_PARAMS, setRangeBound} from './punchFilters';
+
+/** The pickers are pages of this sheet, because iOS presents one modal at a time. */
+export function PunchFilterSheet({initialParams, onApply, onClose}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {getLocalDate} = useFormatters();
+  const [params, setParams] = useState(initialParams);
+  const [pageName, setPageName] = useState(null);
+
+  function closePage(newParams) {
+    setParams(newParams);
+    setPageName(null);
+  }
+
+  function renderPage() {
+    if (pageName === 'associate') {
+      return (
+        <AssociatePicker
+          value={params.associate}
+          onSelect={({id, displayName}) =>
+            closePage({...params, associate: {id, displayName}})
+          }
+        />
+      );
+    }
+    if (pageName) {
+      return (
+        <DateTimePicker
+          mode="date"
+          label={t(`punches.filters.${pageName}`)}
+          initialValue={params[pageName] ?? getLocalDate(Date.now())}
+          onSelect={date => closePage(setRangeBound(params, pageName, date))}
+        />
+      );
+    }
+    return (
+      <PunchFilterFields
+        params={params}
+        onChange={setParams}
+        onOpenPage={setPageName}
+      />
+    );
+  }
+
+  const footer = pageName ? (
+    <Button
+      variant="secondary"
+      label={t('common.back')}
+      onPress={() => setPageName(null)}
+    />
+  ) : (
+    <Row>
+      <Button
+        variant="secondary"
+        label={t('common.clear')}
+        style={styles.button}
+        onPress={() => onApply(DEFAULT_PARAMS)}
+      />
+      <Button
+        label={t('punches.filters.apply')}
+        style={styles.button}
+        onPress={() => onApply(params)}
+      />
+    </Row>
+  );
+
+  return (
+    <Sheet
+      title={t(`punches.filters.${pageName ?? 'title'}`)}
+      isTall={pageName === 'associate'}
+      footer={footer}
+      onClose={onClose}>
+      {renderPage()}
+    </Sheet>
+  );
+}
+
+const useStyles = createStyleHook(() => ({button: {flex: 1}}));

@@ -1,0 +1,64 @@
+import {useTranslation} from 'react-i18next';
+import {useNavigation} from '@react-navigation/native';
+import {ListRow} from '@components/cards/ListRow';
+import {AppText} from '@components/display/AppText';
+import {Avatar} from '@components/display/Avatar';
+import {Icon} from '@components/display/Icon';
+import {Row} from '@components/layout/Row';
+import {ROUTES} from '@constants/routes';
+import {SPACING} from '@constants/theme';
+import {useFormatters} from '@hooks/useFormatters';
+import {createStyleHook} from '@providers/ThemeProvider';
+import {formatPunchSource, listReasons} from './punchText';
+import {PunchTypePill} from './PunchTypePill';
+
+function buildNote(t, punch) {
+  if (punch.voided) {
+    return {icon: 'cancel', tone: 'neutral', text: t('punches.voided')};
+  }
+  const reasons = listReasons(punch);
+  const labels = reasons.map(({code}) => t(`punches.reasons.${code}.label`));
+  if (punch.needsReview) {
+    const icon = punch.rejectReason ? 'alert-circle-outline' : 'flag-outline';
+    return {icon, tone: reasons[0].tone, text: labels.join(' · ')};
+  }
+  if (punch.correctedFromId) {
+    const text = [t('punches.corrected'), ...labels].join(' · ');
+    return {icon: 'pencil-outline', tone: 'info', text};
+  }
+  const text = [t('punches.reviewed'), ...labels].join(' · ');
+  return reasons.length > 0 ? {icon: 'check', tone: 'neutral', text} : null;
+}
+
+/** @param {{punch: import('@api/punches').Punch, hasDate?: boolean}} props */
+export function PunchRow({punch, hasDate, ...rowProps}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const {formatTime, formatDateTime} = useFormatters();
+  const time = (hasDate ? formatDateTime : formatTime)(punch.punchTime);
+  const note = buildNote(t, punch);
+  return (
+    <ListRow
+      leading={<Avatar name={punch.associate.displayName} />}
+      title={punch.associate.displayName}
+      subtitle={`${time} · ${formatPunchSource(t, punch)}`}
+      trailing={<PunchTypePill punch={punch} />}
+      hasChevron={false}
+      onPress={() =>
+        navigation.navigate(ROUTES.punchDetail, {punchId: punch.id})
+      }
+      {...rowProps}>
+      {note && (
+        <Row gap={SPACING.xs}>
+          <Icon name={note.icon} size={16} color={note.tone} />
+          <AppText variant="label" color={note.tone} style={styles.note}>
+            {note.text}
+          </AppText>
+        </Row>
+      )}
+    </ListRow>
+  );
+}
+
+const useStyles = createStyleHook(() => ({note: {flex: 1}}));

@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import {ChipField} from '@components/inputs/ChipField';
+import {DateTimeField} from '@components/inputs/DateTimeField';
+import {getTimeZoneLabel} from '@components/inputs/TimeZoneField';
+import {useFormatters} from '@hooks/useFormatters';
+import {listInstants} from './punchTimes';
+
+export function PunchTimeFields({form}) {
+  const {t} = useTranslation();
+  const {timeZone} = useFormatters();
+  const isRepeatedTime = listInstants(form.values, timeZone).length > 1;
+  return (
+    <>
+      <DateTimeField
+        mode="date"
+        label={t('punches.editor.date')}
+        {...form.getInputProps('date')}
+      />
+      <DateTimeField
+        mode="time"
+        label={t('punches.editor.time')}
+        hint={t('punches.editor.timeHint', {zone: getTimeZoneLabel(timeZone)})}
+        {...form.getInputProps('time')}
+      />
+      {isRepeatedTime && (
+        <ChipField
+          label={t('punches.editor.repeatedTime')}
+          options={[
+            {value: 0, label: t('punches.editor.beforeClockChange')},
+            {value: 1, label: t('punches.editor.afterClockChange')},
+          ]}
+          {...form.getInputProps('occurrenceIndex')}
+        />
+      )}
+    </>
+  );
+}
