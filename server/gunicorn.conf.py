@@ -1,5 +1,6 @@
 """gunicorn's settings. Command-line options and GUNICORN_CMD_ARGS override them."""
 
+import gc
 import os
 from typing import Any
 
@@ -19,9 +20,11 @@ control_socket_disable = True
 
 
 def post_worker_init(worker: Any) -> None:
-    """Close the websockets at shutdown, which would otherwise last until graceful_timeout."""
+    # Otherwise each full collection scans the loaded modules, which stalls the worker for 100 ms.
+    gc.freeze()
 
     def close_sockets_at_shutdown() -> None:
+        """Close the websockets, which would otherwise last until graceful_timeout."""
         while worker.alive:
             gevent.sleep(0.5)
         while True:
