@@ -1,5 +1,5 @@
 import datetime
-from typing import Literal, Self
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
@@ -50,10 +50,14 @@ class RangeResponse(ApiModel):
     range_end: datetime.date
 
 
+# JavaScript cannot represent a larger integer.
+Seconds = Annotated[int, Field(ge=0, lt=2**53)]
+
+
 class PaySeconds(ApiModel):
-    regular_seconds: int = Field(ge=0)
-    overtime_seconds: int = Field(ge=0)
-    double_time_seconds: int = Field(ge=0)
+    regular_seconds: Seconds
+    overtime_seconds: Seconds
+    double_time_seconds: Seconds
 
 
 class DailyHours(ApiModel):
