@@ -5,6 +5,12 @@ import {useToast} from '@providers/ToastProvider';
 import {getErrorMessage} from '@utils/getErrorMessage';
 import {readDataUrl} from '@utils/readDataUrl';
 
+// On Android, the Blob of a response has no type.
+const MIME_TYPES_BY_EXTENSION = {
+  csv: 'text/csv',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+
 /**
  * Downloads a file and opens the share sheet with it; a failure shows a toast.
  * The variables are `path`, `filename` and the options of the request.
@@ -20,7 +26,7 @@ export function useShareDownload() {
         parseAs: 'blob',
       });
       const [, base64] = (await readDataUrl(blob)).split(',');
-      const [mimeType] = blob.type.split(';');
+      const mimeType = MIME_TYPES_BY_EXTENSION[filename.split('.').pop()];
       await adapters.shareFile({filename, mimeType, base64});
     },
     onError: error => showToast(getErrorMessage(t, error), 'danger'),
