@@ -63,6 +63,7 @@ test('repeat', async ({app, t, organization, captureScreen}) => {
   await app.getButton(t('schedules.add')).click();
   await app.pickOption(t('schedules.editor.associate'), 'Jon Weber');
   await app.getByRole('switch', t('schedules.repeat.title')).click();
+  await app.getText(t('schedules.repeat.until')).scrollIntoViewIfNeeded();
   await captureScreen('shift-repeat');
   await app.getButton(t('schedules.repeat.submit', {count: 4})).click();
   await app.page.getByRole('alert').waitFor();
@@ -124,9 +125,9 @@ test('new question', async ({app, t, organization, captureScreen}) => {
 for (const [tab, paths] of Object.entries(PATHS_BY_TAB)) {
   const name = tab.toLowerCase();
 
-  test(`${name} empty`, async ({app, page, organization, captureScreen}) => {
+  test(`${name} empty`, async ({app, t, organization, captureScreen}) => {
     await openTab(app, organization, tab);
-    await page.waitForLoadState('networkidle');
+    await app.getText(t(`${name}.empty.title`)).waitFor();
     await captureScreen(`${name}-empty`);
   });
 

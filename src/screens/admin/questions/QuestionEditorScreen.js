@@ -9,13 +9,14 @@ import {useConfirmedAction} from '@hooks/useConfirmedAction';
 import {useLayout} from '@hooks/useLayout';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {useToast} from '@providers/ToastProvider';
-import {QuestionFields} from './QuestionFields';
+import {QuestionContentCard} from './QuestionContentCard';
 import {
   buildInitialValues,
   buildQuestion,
   buildValidationSchema,
 } from './questionForm';
 import {QuestionPreview} from './QuestionPreview';
+import {QuestionRulesCard} from './QuestionRulesCard';
 
 /** Edits the route parameter `question`, or creates a question without it. */
 export function QuestionEditorScreen({navigation, route}) {
@@ -66,13 +67,14 @@ export function QuestionEditorScreen({navigation, route}) {
       isClosing={deleteQuestion.isPending || deleteQuestion.isSuccess}>
       <View style={[styles.stack, isWide && styles.panes]}>
         <View style={paneStyle}>
-          <QuestionFields form={form} />
+          <QuestionContentCard form={form} />
         </View>
         <View style={paneStyle}>
           <QuestionPreview
             key={form.values.type}
             question={buildQuestion(form.values)}
           />
+          <QuestionRulesCard form={form} />
           {question && (
             <Button
               variant="dangerOutline"

@@ -16,7 +16,9 @@ export function ShiftCard({form}) {
   const {values} = form;
   const {error: endError, ...endProps} = form.getInputProps('end');
   const duration = t(
-    isOvernight(values) ? 'schedules.editor.overnightHours' : 'schedules.hours',
+    isOvernight(values)
+      ? 'schedules.editor.overnightDuration'
+      : 'schedules.editor.duration',
     {hours: sumShiftHours([values], timeZone)},
   );
   return (

@@ -20,10 +20,10 @@ export function WeekGrid({week, search, onOpenEditor}) {
   ) : (
     <EmptyState
       icon="calendar-account-outline"
-      title={t('schedules.emptyWeek.title')}
-      message={t('schedules.emptyWeek.message')}>
+      title={t('schedules.empty.title')}
+      message={t('schedules.empty.message')}>
       <Button
-        label={t('schedules.emptyWeek.action')}
+        label={t('schedules.empty.action')}
         onPress={() => openTab(ROUTES.associates)}
       />
     </EmptyState>

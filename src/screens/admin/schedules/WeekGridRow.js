@@ -19,7 +19,7 @@ export function WeekGridRow({schedule, week, onOpenEditor}) {
   return (
     <View style={[styles.row, width > 0 && styles.horizontal]}>
       <View style={width > 0 ? [styles.nameColumn, {width}] : styles.nameLine}>
-        <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+        <AppText variant="bodyStrong" numberOfLines={3} style={styles.name}>
           {associate.displayName}
         </AppText>
         <AppText variant="caption" color="secondaryText">

@@ -11,7 +11,7 @@ export function WeekSwitcher({week, onSelectDate, style}) {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
-    <Row gap={SPACING.sm} style={style}>
+    <Row gap={SPACING.sm} style={[styles.row, style]}>
       <PeriodSwitcher
         label={week.label}
         previousLabel={t('schedules.previousWeek')}
@@ -30,4 +30,7 @@ export function WeekSwitcher({week, onSelectDate, style}) {
   );
 }
 
-const useStyles = createStyleHook(() => ({switcher: {flex: 1}}));
+const useStyles = createStyleHook(() => ({
+  row: {alignSelf: 'stretch', alignItems: 'stretch'},
+  switcher: {flex: 1},
+}));
