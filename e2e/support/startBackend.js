@@ -30,9 +30,15 @@ async function waitUntilHealthy(apiUrl) {
   }
 }
 
-/** Starts the backend processes on a database and ports of their own. */
-async function startBackend() {
-  const databaseUrl = new URL(settings.DATABASE_URL);
+/**
+ * Starts the backend processes on a database and ports of their own.
+ * selectProcesses can change the result of listServerProcesses.
+ */
+async function startBackend({
+  serverUrl = settings.DATABASE_URL,
+  selectProcesses = processes => processes,
+} = {}) {
+  const databaseUrl = new URL(serverUrl);
   databaseUrl.pathname = `timecard_e2e_${randomUUID().slice(0, 8)}`;
   const options = {
     apiPort: await findFreePort(),
@@ -61,12 +67,13 @@ async function startBackend() {
   }
 
   await runPythonModule('dev.server.database', 'create');
-  const children = Object.values(listServerProcesses(options)).map(
-    pythonArguments =>
-      spawn(pythonPath, pythonArguments, {
-        ...processOptions,
-        stdio: ['ignore', 'ignore', 'inherit'],
-      }),
+  const children = Object.values(
+    selectProcesses(listServerProcesses(options)),
+  ).map(pythonArguments =>
+    spawn(pythonPath, pythonArguments, {
+      ...processOptions,
+      stdio: ['ignore', 'ignore', 'inherit'],
+    }),
   );
   const exits = children.map(child => once(child, 'exit'));
 
@@ -82,7 +89,13 @@ async function startBackend() {
     await stopBackend();
     throw error;
   });
-  return {...options, apiUrl, runPythonModule, stopBackend};
+  return {
+    ...options,
+    apiUrl,
+    apiPid: children[0].pid,
+    runPythonModule,
+    stopBackend,
+  };
 }
 
-module.exports = {startBackend};
+module.exports = {findFreePort, startBackend};

@@ -7,7 +7,12 @@ export function Row({gap = SPACING.md, isWrapping, style, ...viewProps}) {
   const styles = useStyles();
   return (
     <View
-      style={[styles.row, isWrapping && styles.wrapping, {gap}, style]}
+      style={[
+        styles.row,
+        isWrapping && styles.wrapping,
+        {columnGap: gap, rowGap: Math.min(gap, SPACING.md)},
+        style,
+      ]}
       {...viewProps}
     />
   );
