@@ -1,0 +1,94 @@
+import {useTranslation} from 'react-i18next';
+import {useApproveTimecard, useReopenTimecard} from '@api/timecards';
+import {Button} from '@components/buttons/Button';
+import {Row} from '@components/layout/Row';
+import {useConfirmedAction} from '@hooks/useConfirmedAction';
+import {createStyleHook} from '@providers/ThemeProvider';
+import {useToast} from '@providers/ToastProvider';
+import {formatHoursMinutes} from '@utils/durations';
+import {getErrorMessage} from '@utils/getErrorMessage';
+import {listPeriodWarnings} from './approvalWarnings';
+
+/** @param {{timecard: import('@api/timecards').TimecardDetail}} props */
+export function ApprovalActions({timecard}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const showToast = useToast();
+  const runConfirmedAction = useConfirmedAction();
+  const approveTimecard = useApproveTimecard();
+  const reopenTimecard = useReopenTimecard();
+  const {approvalStatus, exceptions, hasShiftInProgress} = timecard;
+  const isChanged = approvalStatus === 'changed';
+
+  async function sendApproval() {
+    await approveTimecard.mutateAsync(timecard);
+    showToast(t('timecards.approval.done', {count: 1}));
+  }
+
+  function requestApproval() {
+    const warnings = [
+      exceptions.length > 0 &&
+        t('timecards.approval.hasExceptions', {count: exceptions.length}),
+      hasShiftInProgress && t('timecards.approval.inProgress'),
+      ...listPeriodWarnings(t, timecard),
+    ].filter(Boolean);
+    if (warnings.length === 0) {
+      sendApproval().catch(error =>
+        showToast(getErrorMessage(t, error), 'danger'),
+      );
+      return;
+    }
+    runConfirmedAction(
+      {
+        icon: 'alert-outline',
+        title: t('timecards.approval.title', {
+          hours: formatHoursMinutes(timecard.workedSeconds),
+        }),
+        message: warnings.join('\n\n'),
+        confirmLabel: t('timecards.approval.confirmAnyway'),
+      },
+      sendApproval,
+    );
+  }
+
+  function confirmReopening() {
+    runConfirmedAction(
+      {
+        icon: 'lock-open-outline',
+        title: t('timecards.reopening.title'),
+        message: t('timecards.reopening.message'),
+        confirmLabel: t('timecards.reopening.confirm'),
+      },
+      async () => {
+        await reopenTimecard.mutateAsync(timecard);
+        showToast(t('timecards.reopening.done'));
+      },
+    );
+  }
+
+  return (
+    <Row>
+      {timecard.approval && (
+        <Button
+          variant="secondary"
+          label={t(`timecards.reopening.${isChanged ? 'confirm' : 'action'}`)}
+          isLoading={reopenTimecard.isPending}
+          onPress={confirmReopening}
+          style={styles.button}
+        />
+      )}
+      {approvalStatus !== 'approved' && (
+        <Button
+          label={t(`timecards.approval.${isChanged ? 'again' : 'action'}`)}
+          isLoading={approveTimecard.isPending}
+          onPress={requestApproval}
+          style={styles.button}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook(() => ({
+  button: {flexGrow: 1, flexShrink: 1},
+}));

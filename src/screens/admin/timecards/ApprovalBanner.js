@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {Banner} from '@components/feedback/Banner';
+import {useFormatters} from '@hooks/useFormatters';
+import {formatHoursMinutes} from '@utils/durations';
+
+/** Says who approved the timecard and when, and the approved totals if they have changed. */
+export function ApprovalBanner({timecard: {approval, approvalStatus}}) {
+  const {t} = useTranslation();
+  const {formatDateTime} = useFormatters();
+  if (!approval) {
+    return null;
+  }
+  return (
+    <Banner
+      tone={approvalStatus === 'approved' ? 'success' : 'warning'}
+      variant="caption"
+      message={t(`timecards.approval.${approvalStatus}Banner`, {
+        email: approval.approvedByEmail,
+        time: formatDateTime(approval.approvedAt),
+        regular: formatHoursMinutes(approval.regularSeconds),
+        overtime: formatHoursMinutes(approval.overtimeSeconds),
+        doubleTime: formatHoursMinutes(approval.doubleTimeSeconds),
+      })}
+    />
+  );
+}

@@ -1,0 +1,104 @@
+import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {useTimecard} from '@api/timecards';
+import {HeaderAction} from '@components/buttons/HeaderAction';
+import {Card} from '@components/cards/Card';
+import {DailyBarChart} from '@components/display/DailyBarChart';
+import {QueryContent} from '@components/feedback/QueryContent';
+import {Screen} from '@components/layout/Screen';
+import {ScrollContent} from '@components/layout/ScrollContent';
+import {ROUTES} from '@constants/routes';
+import {SIZES, SPACING} from '@constants/theme';
+import {useLayout} from '@hooks/useLayout';
+import {createStyleHook} from '@providers/ThemeProvider';
+import {ApprovalActions} from './ApprovalActions';
+import {ApprovalBanner} from './ApprovalBanner';
+import {DaysCard} from './DaysCard';
+import {ExceptionsCard} from './ExceptionsCard';
+import {JobHoursCard} from './JobHoursCard';
+import {PayPeriodSwitcher} from './PayPeriodSwitcher';
+import {PayTotals} from './PayTotals';
+import {UnsyncedDevicesCard} from './UnsyncedDevicesCard';
+import {useSelectedPeriod} from './useSelectedPeriod';
+
+/** The route parameters are `associate` ({id, displayName}) and `date`. */
+export function TimecardDetailScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const {isWide, isLandscape} = useLayout();
+  const {associate} = route.params;
+  const period = useSelectedPeriod();
+  const timecardQuery = useTimecard(associate.id, period.range);
+  const query = period.getDisplayedQuery(timecardQuery);
+  const timecard = timecardQuery.data;
+  const hasColumns = isWide && isLandscape;
+  const maxWidth = hasColumns ? SIZES.content : SIZES.form;
+
+  return (
+    <Screen
+      title={associate.displayName}
+      maxWidth={maxWidth}
+      actions={
+        <HeaderAction
+          icon="export-variant"
+          label={t('timecards.export.title')}
+          onPress={() =>
+            navigation.navigate(ROUTES.timecardExport, {
+              associate,
+              date: period.range?.rangeStart,
+            })
+          }
+        />
+      }
+      footer={
+        timecard &&
+        timecard.approvalStatus !== 'empty' && (
+          <ApprovalActions timecard={timecard} />
+        )
+      }>
+      <ScrollContent query={query} maxWidth={maxWidth}>
+        <PayPeriodSwitcher period={period} />
+        <QueryContent query={query}>
+          {() => <TimecardCards timecard={timecard} hasColumns={hasColumns} />}
+        </QueryContent>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function TimecardCards({timecard, hasColumns}) {
+  const styles = useStyles();
+  const overview = (
+    <>
+      <ApprovalBanner timecard={timecard} />
+      <Card>
+        <PayTotals totals={timecard} />
+        <DailyBarChart days={timecard.dailyTotals} />
+      </Card>
+      <ExceptionsCard timecard={timecard} />
+    </>
+  );
+  const details = (
+    <>
+      <JobHoursCard timecard={timecard} />
+      <UnsyncedDevicesCard devices={timecard.unsyncedDevices} />
+    </>
+  );
+  return (
+    <View style={[styles.cards, hasColumns && styles.columns]}>
+      <View style={[styles.cards, hasColumns && styles.column]}>
+        {overview}
+        {hasColumns && details}
+      </View>
+      <View style={[styles.cards, hasColumns && styles.column]}>
+        <DaysCard timecard={timecard} />
+        {!hasColumns && details}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(() => ({
+  cards: {gap: SPACING.lg},
+  columns: {flexDirection: 'row'},
+  column: {flex: 1},
+}));
