@@ -7,11 +7,15 @@ const RESOURCES_BY_COLLECTION = {
   admins: ['admins'],
   associates: ['associates', 'jobs', 'punches'],
   devices: ['devices', 'sites'],
+  exports: [],
   jobs: ['jobs'],
+  'pay-period': ['settings'],
   questions: ['questions'],
   settings: ['settings'],
   shifts: ['associates', 'jobs', 'settings', 'shifts'],
   sites: ['devices', 'sites'],
+  // Too costly to follow every punch of a large organization; it is polled.
+  'timecard-summary': ['associates', 'settings', 'timecards'],
 };
 
 const ALL_RESOURCES = '*';
