@@ -212,3 +212,18 @@ def test_reported_clock_out_prevents_a_shift_of_24_hours(tenant, device_client, 
 
     assert get_daily_hours(timecard) == {"2026-06-08": 8, "2026-06-09": 8}
     assert get_exception_types(timecard) == ["self_reported"]
+
+
+@pytest.mark.parametrize(
+    ("rule", "expected"), [("weekly", (40, 13, 0)), ("california", (40, 12, 1))]
+)
+def test_worked_example_of_the_documentation(tenant, device_client, associate, rule, expected):
+    update_settings(tenant, overtimeRule=rule)
+    monday_types = ("in", *("breakStart", "breakEnd") * 2, "out")
+    monday_times = ("08:00", "10:00", "10:15", "12:00", "12:30", "16:30")
+    monday = zip(monday_types, (f"2026-06-08 {time}" for time in monday_times), strict=True)
+    send_punches(device_client, associate, *monday)
+    send_daily_shifts(device_client, associate, "2026-06-09", [10, 10, 10, 13])
+    send_shift(device_client, associate, "2026-06-13 22:00", "2026-06-14 06:00")
+
+    assert get_pay_hours(get_timecard(tenant, associate)) == expected
