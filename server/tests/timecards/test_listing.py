@@ -48,7 +48,7 @@ def test_list_applies_the_filter(tenant, associates, query, expected_names):
 
 
 def test_filtered_pages_continue_across_batches(tenant, associates, monkeypatch):
-    monkeypatch.setattr(queries, "ASSOCIATE_PAGE_SIZE", 1)
+    monkeypatch.setattr(queries, "ASSOCIATE_DAYS_PER_BATCH", queries.MIN_BATCH_DAY_COUNT)
 
     first = list_timecards(tenant, needsApproval=True, limit=1)
     second = list_timecards(tenant, needsApproval=True, limit=1, cursor=first["nextCursor"])

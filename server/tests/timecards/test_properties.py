@@ -127,7 +127,7 @@ def test_loading_a_range_equals_loading_everything(app, tenant, device_client, r
 
     def load_range(date_range):
         calendar = HoursCalculator(rules, date_range, get_current_time()).calendar
-        return load_punches([UUID(associate["id"])], calendar)[0]
+        return next(load_punches([UUID(associate["id"])], calendar))
 
     with app.app_context():
         all_punches = load_range(whole_year)

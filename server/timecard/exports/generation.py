@@ -1,5 +1,6 @@
 """Builds an export's file in the worker, and stores it."""
 
+import time
 from collections.abc import Callable, Iterator, Sequence
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -18,9 +19,10 @@ from timecard.organizations.operations import get_organization
 from timecard.timecards.calculation import HoursCalculator
 from timecard.timecards.pay_settings import create_calculator
 from timecard.timecards.periods import DateRange
-from timecard.timecards.queries import list_candidates, split_into_batches
+from timecard.timecards.queries import list_candidate_ids, load_associate_batches
 
 CHUNK_BYTE_COUNT = 1024 * 1024
+PROGRESS_INTERVAL_SECONDS = 0.5
 
 
 class Report(NamedTuple):
@@ -58,17 +60,20 @@ def generate_export(export_id: UUID) -> None:
 
 
 def stream_rows(export: Export) -> Iterator[Row]:
-    """Commit the progress after each batch, which also shows that this worker is alive."""
+    """Commit the progress at intervals, which also shows that this worker is alive."""
     date_range = DateRange(export.range_start, export.range_end)
     calculator = create_calculator(get_organization(export.org_id), date_range)
-    associates = list_candidates(export.org_id, calculator, export.associate_id)
-    finished_count = 0
-    for batch in split_into_batches(associates, calculator):
+    associate_ids = list_candidate_ids(export.org_id, calculator, export.associate_id)
+    finished_count, next_report_time = 0, 0.0
+    for batch in load_associate_batches(associate_ids, calculator):
         yield from REPORTS[export.report].build_rows(batch, calculator)
         finished_count += len(batch)
-        # 100 is reserved for a stored file.
-        update_unfinished_export(export.id, progress_percent=99 * finished_count // len(associates))
-        db.session.commit()
+        if time.monotonic() >= next_report_time:
+            # 100 is reserved for a stored file.
+            percent = 99 * finished_count // len(associate_ids)
+            update_unfinished_export(export.id, progress_percent=percent)
+            db.session.commit()
+            next_report_time = time.monotonic() + PROGRESS_INTERVAL_SECONDS
 
 
 def store_file(export_id: UUID, path: Path) -> None:

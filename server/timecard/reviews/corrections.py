@@ -92,7 +92,7 @@ def append_punch(admin: AdminIdentity, punch: Punch, changed_time: datetime) -> 
     db.session.add(punch)
     db.session.flush()
     replay_history(punch.associate_id, changed_time)
-    mark_reviewed(admin, Punch.needs_review, Punch.id == punch.id)
+    mark_reviewed(admin, Punch.needs_review.expression, Punch.id == punch.id)
     if punch.reject_reason:
         raise build_replay_conflict(punch)
 

@@ -44,7 +44,7 @@ def review_matching_punches(admin: AdminIdentity, request: BulkPunchReview) -> i
         newer_punch.server_time > request.loaded_at,
         (newer_punch.punch_time <= Punch.punch_time) | newer_punch.corrected_from_id.is_not(None),
     )
-    return mark_reviewed(admin, Punch.needs_review, ~has_changed, *conditions)
+    return mark_reviewed(admin, Punch.needs_review.expression, ~has_changed, *conditions)
 
 
 def mark_reviewed(admin: AdminIdentity, *conditions: ColumnElement[bool]) -> int:

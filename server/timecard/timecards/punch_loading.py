@@ -1,6 +1,6 @@
 """Loads the punches that determine the hours of a calendar, however long its shifts are."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
@@ -20,6 +20,8 @@ from sqlalchemy import (
     select,
     true,
 )
+from sqlalchemy.sql.functions import Function
+from sqlalchemy.types import NullType
 
 from timecard.database import db
 from timecard.punches.models import IS_ACCEPTED, IS_EFFECTIVE, Punch
@@ -28,7 +30,7 @@ from timecard.timecards.worked_shifts import TimecardPunch
 
 
 def build_punch_statement() -> Select[*tuple[Any, ...]]:
-    """Select (1-based associate index, *TimecardPunch) rows in replay order.
+    """Select a row for each associate, with an array for each field of TimecardPunch.
 
     The interval from :start to :end is widened, for each associate, to the nearest accepted
     clock-in or clock-out on each side. A shift that crosses either bound is therefore whole.
@@ -47,7 +49,6 @@ def build_punch_statement() -> Select[*tuple[Any, ...]]:
     )
     previous_bound = shift_bounds.where(Punch.punch_time < start).order_by(Punch.punch_time.desc())
     next_bound = shift_bounds.where(Punch.punch_time >= end).order_by(Punch.punch_time)
-    # ORDER BY keeps PostgreSQL from flattening the subquery, so each associate is one index scan.
     punches = (
         select(Punch.__table__)
         .where(
@@ -57,29 +58,30 @@ def build_punch_statement() -> Select[*tuple[Any, ...]]:
             <= func.coalesce(next_bound.scalar_subquery(), literal_column("'infinity'")),
             IS_EFFECTIVE,
         )
-        .order_by(Punch.punch_time)
+        .order_by(Punch.punch_time, Punch.sequence)
         .correlate(associates)
-        .lateral("punch")
+        .subquery("punch")
     )
     punch = punches.c
-    return (
-        select(
-            associates.c["index"],
-            cast(punch.id, Text),
-            punch.type,
-            cast(func.floor(func.date_part("epoch", punch.punch_time)), BigInteger),
-            cast(punch.job_id, Text),
-            punch.max_shift_hours,
-            punch.reject_reason.is_(None),
-            punch.reviewed_at.is_not(None),
-            case(
-                (punch.flag_reasons.any_() == "self_reported", "self_reported"),
-                (punch.flag_reasons.any_() == "clock_skew", "clock_skew"),
-            ),
-        )
-        .join_from(associates, punches, true())
-        .order_by(associates.c["index"], punch.punch_time, punch.sequence)
+    fields = (
+        cast(punch.id, Text),
+        punch.type,
+        cast(func.floor(func.date_part("epoch", punch.punch_time)), BigInteger),
+        cast(punch.job_id, Text),
+        punch.max_shift_hours,
+        punch.reject_reason.is_(None),
+        punch.reviewed_at.is_not(None),
+        case(
+            (punch.flag_reasons.any_() == "self_reported", "self_reported"),
+            (punch.flag_reasons.any_() == "clock_skew", "clock_skew"),
+        ),
     )
+    # An aggregate directly over a sorted subquery keeps its order. NullType spares the arrays
+    # SQLAlchemy's conversion of each item.
+    arrays = select(
+        *(Function("array_agg", field, type_=NullType()).label(None) for field in fields)
+    ).lateral("arrays")
+    return select(arrays).join_from(associates, arrays, true()).order_by(associates.c["index"])
 
 
 SELECT_PUNCHES = build_punch_statement()
@@ -87,14 +89,16 @@ SELECT_PUNCHES = build_punch_statement()
 
 def load_punches(
     associate_ids: Sequence[UUID], calendar: WorkdayCalendar
-) -> list[list[TimecardPunch]]:
-    """Return one list for each of associate_ids, which the caller has limited to one org_id."""
+) -> Iterator[list[TimecardPunch]]:
+    """Yield one list for each of associate_ids, which the caller has limited to one org_id.
+
+    Each list is built on demand. Keeping a batch's punches alive causes full garbage collections.
+    """
     parameters = {
         "associate_ids": list(associate_ids),
         "start": datetime.fromtimestamp(calendar.start_time, UTC),
         "end": datetime.fromtimestamp(calendar.end_time, UTC),
     }
-    punch_lists: list[list[TimecardPunch]] = [[] for _ in associate_ids]
-    for row in db.session.connection().execute(SELECT_PUNCHES, parameters).all():
-        punch_lists[row[0] - 1].append(TimecardPunch._make(row[1:]))
-    return punch_lists
+    for arrays in db.session.connection().execute(SELECT_PUNCHES, parameters).all():
+        # The arrays are null for an associate without punches.
+        yield list(map(TimecardPunch._make, zip(*arrays, strict=True))) if arrays[0] else []

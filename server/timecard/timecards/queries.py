@@ -5,12 +5,13 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, any_, exists, or_, select
+from sqlalchemy import ColumnElement, Select, any_, bindparam, exists, or_, select
 from sqlalchemy.orm import joinedload, load_only
 
 from timecard.api.pagination import Page, PageQuery, encode_cursor, fetch_page
 from timecard.associates.models import Associate
 from timecard.associates.operations import build_search_condition, get_associate
+from timecard.auth.models import AdminUser
 from timecard.database import db
 from timecard.timecards.calculation import ComputedHours, HoursCalculator
 from timecard.timecards.models import TimecardApproval
@@ -21,7 +22,22 @@ from timecard.timecards.schemas import ApprovalStatus, TimecardQuery
 SORT_COLUMNS = (Associate.sort_name, Associate.id)
 # Bounds memory, and the CPU time between the queries at which a gevent worker serves others.
 ASSOCIATE_DAYS_PER_BATCH = 1400
-ASSOCIATE_PAGE_SIZE = 100
+MIN_BATCH_DAY_COUNT = 14
+
+SELECT_ASSOCIATES = (
+    select(Associate)
+    .where(Associate.id == any_(bindparam("ids")))
+    .options(
+        load_only(
+            Associate.org_id,
+            Associate.display_name,
+            Associate.badge_id,
+            Associate.payroll_id,
+            Associate.active,
+        )
+    )
+    .order_by(*SORT_COLUMNS)
+)
 
 
 @dataclass
@@ -60,66 +76,60 @@ def select_candidates(org_id: UUID, calculator: HoursCalculator) -> Select[Assoc
         TimecardApproval.associate_id == Associate.id,
         *build_approval_conditions(calculator.date_range),
     )
-    return (
-        select(Associate)
-        .where(
-            Associate.org_id == org_id,
-            or_(
-                Associate.active,
-                Associate.status != "off",
-                Associate.replayed_until >= range_start_time,
-                has_approval,
-            ),
-        )
-        .options(
-            load_only(
-                Associate.display_name,
-                Associate.sort_name,
-                Associate.badge_id,
-                Associate.payroll_id,
-                Associate.active,
-            )
-        )
+    return select(Associate).where(
+        Associate.org_id == org_id,
+        or_(
+            Associate.active,
+            Associate.status != "off",
+            Associate.replayed_until >= range_start_time,
+            has_approval,
+        ),
     )
 
 
-def list_candidates(
+def list_candidate_ids(
     org_id: UUID, calculator: HoursCalculator, associate_id: UUID | None = None
-) -> Sequence[Associate]:
-    """Load all of them in one query, so that a concurrent rename cannot skip or repeat one."""
+) -> Sequence[UUID]:
+    """Load all ids in one query, so that a concurrent rename cannot skip or repeat an associate."""
     if associate_id:
-        return [get_associate(org_id, associate_id)]
-    return db.session.scalars(select_candidates(org_id, calculator).order_by(*SORT_COLUMNS)).all()
+        return [get_associate(org_id, associate_id).id]
+    statement = select_candidates(org_id, calculator).with_only_columns(Associate.id)
+    return db.session.scalars(statement.order_by(*SORT_COLUMNS)).all()
 
 
-def split_into_batches(
-    associates: Sequence[Associate], calculator: HoursCalculator
+def load_associate_batches(
+    associate_ids: Sequence[UUID], calculator: HoursCalculator
 ) -> Iterator[Sequence[Associate]]:
-    batch_size = min(
-        ASSOCIATE_PAGE_SIZE, ASSOCIATE_DAYS_PER_BATCH // len(calculator.calendar.dates)
-    )
-    for index in range(0, len(associates), batch_size):
-        yield associates[index : index + batch_size]
+    batch_size = get_batch_size(calculator)
+    for index in range(0, len(associate_ids), batch_size):
+        parameters = {"ids": associate_ids[index : index + batch_size]}
+        if associates := db.session.scalars(SELECT_ASSOCIATES, parameters).all():
+            yield associates
+
+
+def get_batch_size(calculator: HoursCalculator) -> int:
+    return ASSOCIATE_DAYS_PER_BATCH // max(len(calculator.calendar.dates), MIN_BATCH_DAY_COUNT)
 
 
 def compute_timecards(
     associates: Sequence[Associate], calculator: HoursCalculator
 ) -> Iterator[Timecard]:
-    for batch in split_into_batches(associates, calculator):
-        associate_ids = [associate.id for associate in batch]
-        approvals = db.session.scalars(
-            select(TimecardApproval)
-            .where(
-                TimecardApproval.associate_id == any_(associate_ids),  # type: ignore[arg-type]
-                *build_approval_conditions(calculator.date_range),
-            )
-            .options(joinedload(TimecardApproval.approved_by))
+    """Compute one batch of associates, of at most get_batch_size(calculator)."""
+    associate_ids = [associate.id for associate in associates]
+    approvals = db.session.scalars(
+        select(TimecardApproval)
+        .where(
+            TimecardApproval.associate_id == any_(bindparam("ids")),
+            *build_approval_conditions(calculator.date_range),
         )
-        approvals_by_id = {approval.associate_id: approval for approval in approvals}
-        punch_lists = load_punches(associate_ids, calculator.calendar)
-        for associate, punches in zip(batch, punch_lists, strict=True):
-            hours = calculator.compute_hours(punches)
-            yield Timecard(associate, hours, approvals_by_id.get(associate.id))
+        .options(joinedload(TimecardApproval.approved_by).load_only(AdminUser.email)),
+        {"ids": associate_ids},
+    )
+    approvals_by_id = {approval.associate_id: approval for approval in approvals}
+    punch_lists = load_punches(associate_ids, calculator.calendar)
+    for associate, punches in zip(associates, punch_lists, strict=True):
+        hours = calculator.compute_hours(punches)
+        yield Timecard(associate, hours, approvals_by_id.get(associate.id))
 
 
 def compute_timecard(org_id: UUID, associate_id: UUID, calculator: HoursCalculator) -> Timecard:
@@ -135,7 +145,7 @@ def list_timecards(
     cursor = query.cursor
     while True:
         page = fetch_page(
-            statement, SORT_COLUMNS, PageQuery(limit=ASSOCIATE_PAGE_SIZE, cursor=cursor)
+            statement, SORT_COLUMNS, PageQuery(limit=get_batch_size(calculator), cursor=cursor)
         )
         for timecard in compute_timecards(page.items, calculator):
             if matches_filters(timecard, query):

@@ -8,7 +8,12 @@ from uuid import UUID
 
 from timecard.timecards.calculation import HoursCalculator
 from timecard.timecards.overtime import PayTotals
-from timecard.timecards.queries import Timecard, compute_timecards, list_candidates
+from timecard.timecards.queries import (
+    Timecard,
+    compute_timecards,
+    list_candidate_ids,
+    load_associate_batches,
+)
 from timecard.timecards.schemas import ApprovalStatus, TimecardSummaryResponse
 from timecard.timecards.unsynced_devices import list_unsynced_devices
 
@@ -43,8 +48,12 @@ def summarize_timecards(timecards: Iterable[Timecard]) -> RangeSummary:
 def summarize_range(
     org_id: UUID, calculator: HoursCalculator, associate_id: UUID | None = None
 ) -> RangeSummary:
-    associates = list_candidates(org_id, calculator, associate_id)
-    return summarize_timecards(compute_timecards(associates, calculator))
+    batches = load_associate_batches(
+        list_candidate_ids(org_id, calculator, associate_id), calculator
+    )
+    return summarize_timecards(
+        timecard for batch in batches for timecard in compute_timecards(batch, calculator)
+    )
 
 
 def build_summary_response(

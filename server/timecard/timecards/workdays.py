@@ -43,7 +43,11 @@ class WorkdayCalendar:
         midnight_times = self.midnight_times
         segments = []
         for start_time, end_time, job_id in intervals:
-            start_time, end_time = max(start_time, self.start_time), min(end_time, self.end_time)
+            if start_time < self.start_time or end_time > self.end_time:
+                start_time, end_time = (
+                    max(start_time, self.start_time),
+                    min(end_time, self.end_time),
+                )
             while start_time < end_time:
                 next_day_index = bisect_right(midnight_times, start_time)
                 segment_end_time = min(end_time, midnight_times[next_day_index])
