@@ -17,7 +17,7 @@ const BACKGROUND_STYLE = {
   inset: 0,
   display: 'flex',
   flexWrap: 'wrap',
-  placeContent: 'center',
+  placeContent: 'end center',
   alignItems: 'center',
   gap: 12,
   padding: 24,
