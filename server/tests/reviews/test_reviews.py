@@ -1,5 +1,7 @@
 """Each punch here is sent months after its time, so it has the flag delayed_sync."""
 
+from uuid import uuid4
+
 from tests.factories import create_associate, register_device
 from tests.reviews.helpers import get_punch, parse_time, post_correction, store_punch
 
@@ -33,6 +35,15 @@ def test_correction_counts_as_a_review(admin_client, device_client, associate):
     post_correction(admin_client, punch_id, punchTime=parse_time("07:30").isoformat())
 
     assert list_unreviewed_ids(admin_client) == []
+
+
+def test_correction_leaves_a_flagged_answer_to_review(admin_client, device_client, associate):
+    answer = {"questionId": str(uuid4()), "questionText": "Hurt?", "answer": "yes", "flagged": True}
+    punch_id = store_punch(device_client, associate, "in", "08:00", answers=[answer])
+
+    response = post_correction(admin_client, punch_id, punchTime=parse_time("07:30").isoformat())
+
+    assert response.json["needsReview"]
 
 
 def test_review_count_follows_the_filter(admin_client, device_client, associate):

@@ -9,10 +9,11 @@ from timecard.clock import get_current_time
 from timecard.database import db, get_org_row
 from timecard.errors import ApiError, ConflictError, InvalidFieldError
 from timecard.jobs.models import Job
+from timecard.live.changes import record_change
 from timecard.organizations.operations import get_organization
 from timecard.punches.history import lock_associates, replay_history
 from timecard.punches.models import IS_EFFECTIVE, Punch
-from timecard.reviews.operations import lock_punch, mark_reviewed
+from timecard.reviews.operations import lock_punch
 from timecard.reviews.queries import find_previous_punch, select_punches
 from timecard.reviews.schemas import (
     ManualPunchCreate,
@@ -60,7 +61,10 @@ def correct_punch(
             reason for reason in original.flag_reasons if reason not in TIME_FLAG_REASONS
         ]
     original.superseded = True
-    return append_punch(admin, correction, min(original.punch_time, correction.punch_time))
+    changed_time = min(original.punch_time, correction.punch_time)
+    # A correction resolves every other flag, but says nothing about the associate's answers.
+    has_unreviewed_answer = "flagged_answer" in original.flag_reasons and not original.reviewed_at
+    return append_punch(admin, correction, changed_time, is_reviewed=not has_unreviewed_answer)
 
 
 def create_manual_punch(admin: AdminIdentity, request: ManualPunchCreate) -> PunchEditResponse:
@@ -73,10 +77,12 @@ def create_manual_punch(admin: AdminIdentity, request: ManualPunchCreate) -> Pun
         max_shift_hours=organization.max_shift_hours,
         **request.get_set_values(),
     )
-    return append_punch(admin, punch, punch.punch_time)
+    return append_punch(admin, punch, punch.punch_time, is_reviewed=True)
 
 
-def append_punch(admin: AdminIdentity, punch: Punch, changed_time: datetime) -> PunchEditResponse:
+def append_punch(
+    admin: AdminIdentity, punch: Punch, changed_time: datetime, *, is_reviewed: bool
+) -> PunchEditResponse:
     """Insert punch and replay from changed_time. The caller holds the associate's lock.
 
     Other punches may become rejected: repairing a day can take several edits, and the later
@@ -92,9 +98,12 @@ def append_punch(admin: AdminIdentity, punch: Punch, changed_time: datetime) -> 
     db.session.add(punch)
     db.session.flush()
     replay_history(punch.associate_id, changed_time)
-    mark_reviewed(admin, Punch.needs_review.expression, Punch.id == punch.id)
     if punch.reject_reason:
         raise build_replay_conflict(punch)
+    if is_reviewed and punch.flag_reasons:
+        punch.reviewed_at, punch.reviewed_by_id = punch.server_time, admin.id
+    record_change(admin.org_id, "punches")
+    db.session.flush()
 
     rejected_after = list_rejected_punches(punch.associate_id)
     return PunchEditResponse.model_validate(

@@ -56,6 +56,5 @@ def mark_reviewed(admin: AdminIdentity, *conditions: ColumnElement[bool]) -> int
         .returning(Punch.id)
         .execution_options(synchronize_session=False)
     ).all()
-    db.session.expire_all()
     record_change(admin.org_id, "punches")
     return len(punch_ids)
