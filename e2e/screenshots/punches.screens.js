@@ -1,0 +1,132 @@
+import {randomUUID} from 'crypto';
+import {failRequests, stallRequests, test} from './fixtures';
+
+const PORTRAIT_SVG = `<svg width="480" height="640" style="background: #c9d6e2">
+  <circle cx="240" cy="250" r="110" fill="#5d7185" />
+  <ellipse cx="240" cy="620" rx="220" ry="230" fill="#5d7185" />
+</svg>`;
+
+const getRow = (page, name) => page.getByRole('button', {name}).first();
+
+async function openPunches(app, organization) {
+  await app.signIn(organization);
+  await app.openTab('Punches');
+}
+
+test('list and filters', async ({app, page, t, demo, captureScreen}) => {
+  await openPunches(app, demo);
+  await getRow(page, t('punches.types.in')).waitFor();
+  await captureScreen('punches');
+  await app.getByRole('tab', t('punches.filters.needsReview')).click();
+  await app.getButton(t('punches.review.allAction')).waitFor();
+  await captureScreen('punches-to-review');
+  await app.getButton(t('punches.review.allAction')).click();
+  await captureScreen('punches-review-all');
+  await app.getButton(t('common.cancel')).click();
+  await getRow(page, t('punches.reasons.duplicate_punch.label')).click();
+  await app.getText(t('punches.detail.facts')).waitFor();
+  await captureScreen('punch-rejected');
+  await app.getButton(t('common.back')).click();
+  await app.getButton(t('punches.filters.title')).click();
+  await app.getByRole('radio', t('punches.filters.presets.week')).click();
+  await captureScreen('punches-filter');
+  await getRow(page, t('punches.filters.rangeStart')).click();
+  await captureScreen('punches-filter-date');
+  await app.getButton(t('common.done')).click();
+  await getRow(page, t('punches.filters.everyone')).click();
+  await page.getByRole('radio').first().waitFor();
+  await captureScreen('punches-filter-associate');
+  await page.getByRole('radio').first().click();
+  await app.getButton(t('punches.filters.apply')).click();
+  await captureScreen('punches-filtered');
+});
+
+test('detail and editor', async ({
+  app,
+  page,
+  t,
+  organization,
+  captureScreen,
+}) => {
+  const associate = await organization.createAssociate({
+    displayName: 'María Fernanda Castellanos-Whitfield',
+  });
+  const device = await organization.registerDevice();
+  const answer = {
+    questionId: randomUUID(),
+    questionText: 'Were you injured today?',
+    answer: 'yes',
+    flagged: true,
+  };
+  const punch = await device.sendPunch(associate, 'in', '2026-06-01T12:02Z', {
+    answers: [answer],
+  });
+  await device.sendPunch(associate, 'out', '2026-06-01T20:30Z');
+  await page.setContent(PORTRAIT_SVG);
+  await device.sendPhoto(
+    punch,
+    await page.locator('svg').screenshot({type: 'jpeg'}),
+  );
+  const submitReason = async buttonName => {
+    await app
+      .getInput(t('punches.editor.reason'))
+      .fill('Confirmed by the supervisor');
+    await app.getButton(buttonName).click();
+  };
+
+  await openPunches(app, organization);
+  await getRow(page, '8:02').click();
+  await page.locator('img').waitFor({state: 'attached'});
+  await captureScreen('punch-detail');
+  await app.getButton(t('punches.detail.correct')).click();
+  await captureScreen('punch-editor');
+  await app.getByRole('radio', t('punches.types.out')).click();
+  await submitReason(t('common.save'));
+  await app.getText(t('punches.conflicts.noClockIn')).waitFor();
+  await captureScreen('punch-editor-conflict');
+  await app.getByRole('radio', t('punches.types.in')).click();
+  await app.pickDateTime(t('punches.editor.time'), '07:45');
+  await app.getButton(t('common.save')).click();
+  await app.getText(t('punches.history.title')).waitFor();
+  await captureScreen('punch-corrected');
+  await app.getButton(t('punches.void.action')).click();
+  await captureScreen('punch-void');
+  await submitReason(t('punches.void.action'));
+  await app.getButton(t('punches.rejections.confirm')).waitFor();
+  await captureScreen('punch-rejections');
+  await app.getButton(t('punches.rejections.confirm')).click();
+  await app.getButton(t('punches.detail.restore')).waitFor();
+  await captureScreen('punch-voided');
+  await app.getButton(t('common.back')).click();
+  await captureScreen('punches-voided');
+});
+
+test('empty list and new punch', async ({
+  app,
+  t,
+  organization,
+  captureScreen,
+}) => {
+  await openPunches(app, organization);
+  await app.getText(t('punches.empty.all.title')).waitFor();
+  await captureScreen('punches-empty');
+  await app.getButton(t('punches.editor.add')).click();
+  await app.pickDateTime(t('punches.editor.date'), '2025-11-02');
+  await app.pickDateTime(t('punches.editor.time'), '01:30');
+  await app.getButton(t('common.save')).click();
+  await app.getText(t('validation.required')).first().waitFor();
+  await captureScreen('punch-add');
+});
+
+test('loading', async ({app, page, demo, captureScreen}) => {
+  await stallRequests(page, '/punches');
+  await openPunches(app, demo);
+  await captureScreen('punches-loading');
+});
+
+test('error', async ({app, page, t, demo, captureScreen}) => {
+  await failRequests(page, '/punches');
+  await openPunches(app, demo);
+  await app.getButton(t('common.retry')).waitFor();
+  await captureScreen('punches-error');
+});
