@@ -4,8 +4,8 @@ const MAX_COUNTDOWN_SECONDS = 10;
 
 /**
  * Calls onTimeout after timeoutSeconds without a touch. Spread `touchProps` on
- * the View that contains the screen. `remainingSeconds` is null until the final
- * countdown. A change of resetKey restarts the timer; a null timeout stops it.
+ * the View that contains the screen, and `countdownProps` on a CountdownNotice.
+ * A change of resetKey restarts the timer; a null timeout stops it.
  */
 export function useIdleTimeout(timeoutSeconds, onTimeout, resetKey) {
   const [remainingSeconds, setRemainingSeconds] = useState(null);
@@ -39,13 +39,17 @@ export function useIdleTimeout(timeoutSeconds, onTimeout, resetKey) {
 
   function recordTouch() {
     activity.idleSeconds = 0;
-    setRemainingSeconds(null);
     // The touch continues to the control beneath.
     return false;
   }
 
+  function dismissCountdown() {
+    recordTouch();
+    setRemainingSeconds(null);
+  }
+
   return {
-    remainingSeconds,
+    countdownProps: {remainingSeconds, onDismiss: dismissCountdown},
     touchProps: {onStartShouldSetResponderCapture: recordTouch},
   };
 }

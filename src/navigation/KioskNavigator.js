@@ -42,7 +42,7 @@ export function KioskNavigator() {
   const {actions} = useKiosk();
   const settings = useSelector(selectCatalog)?.settings;
   const {screen, associate, visitId, language} = useSelector(selectVisit);
-  const {remainingSeconds, touchProps} = useIdleTimeout(
+  const {countdownProps, touchProps} = useIdleTimeout(
     getTimeoutSeconds(screen, settings),
     actions.expireVisit,
     `${visitId} ${screen}`,
@@ -90,9 +90,7 @@ export function KioskNavigator() {
       <StatusBar hidden />
       {renderScreen()}
       <KioskNotice />
-      {screen !== KIOSK_SCREENS.idle && (
-        <CountdownNotice remainingSeconds={remainingSeconds} />
-      )}
+      {screen !== KIOSK_SCREENS.idle && <CountdownNotice {...countdownProps} />}
     </View>
   );
 }

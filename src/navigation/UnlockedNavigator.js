@@ -25,7 +25,7 @@ export function UnlockedNavigator() {
   const insets = useSafeAreaInsets();
   const navigationRef = useNavigationContainerRef();
   const lockKiosk = () => dispatch(signOut());
-  const {remainingSeconds, touchProps} = useIdleTimeout(
+  const {countdownProps, touchProps} = useIdleTimeout(
     IDLE_TIMEOUT_SECONDS,
     lockKiosk,
   );
@@ -51,7 +51,7 @@ export function UnlockedNavigator() {
         onOpenStatus={() => navigationRef.navigate(ROUTES.deviceStatus)}
         onLock={lockKiosk}
       />
-      <CountdownNotice remainingSeconds={remainingSeconds} />
+      <CountdownNotice {...countdownProps} />
     </View>
   );
 }

@@ -230,3 +230,14 @@ test('keeps the screen awake', async () => {
 
   expect(workplace.adapters.KeepAwake).toHaveBeenCalled();
 });
+
+test('stays on the Action screen when the countdown is tapped', async () => {
+  await openKiosk();
+  await swipeBadge('1001');
+  await waitForTime(25_000);
+
+  fireEvent.press(screen.getByRole('button', {name: /Still there/}));
+  await waitForTime(20_000);
+
+  expect(screen.getByText('Hi, Maya Santos')).toBeOnTheScreen();
+});

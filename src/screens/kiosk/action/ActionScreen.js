@@ -112,6 +112,7 @@ export function ActionScreen({
           <PunchTile
             key={type}
             type={type}
+            isSingle={allowedTypes.length === 1}
             hint={getPunchHint(type, hintContext)}
             isFilled={type === predictPunchType(associate, shift, time)}
             onPress={() =>

@@ -19,6 +19,7 @@ export function DaySummary({shift, schedule, hours, time, onMissedPunch}) {
   const {isTablet, hasTwoPanes} = useKioskLayout();
   const {formatShiftTimes, formatDateTime, getLocalDate} = useFormatters();
   const today = getLocalDate(time);
+  const gap = hasTwoPanes ? SPACING.xxxl : SPACING.xl;
   const variant = isTablet ? 'title' : 'heading';
 
   function formatShift() {
@@ -44,15 +45,13 @@ export function DaySummary({shift, schedule, hours, time, onMissedPunch}) {
   return (
     <View style={[styles.card, isTablet && styles.wideCard]}>
       <View style={isTablet && styles.content}>
-        <Row
-          isWrapping
-          style={[styles.statistics, hasTwoPanes && styles.wideStatistics]}>
+        <Row isWrapping gap={gap}>
           <Statistic
             variant={variant}
             label={t('kiosk.action.todayShift')}
             value={formatShift()}
           />
-          <Row style={[styles.totals, hasTwoPanes && styles.wideStatistics]}>
+          <Row gap={gap}>
             <Statistic
               variant={variant}
               label={t('kiosk.action.workedToday')}
@@ -98,8 +97,5 @@ const useStyles = createStyleHook(colors => ({
   },
   wideCard: {flexDirection: 'row', alignItems: 'center', paddingLeft: 28},
   content: {flex: 1},
-  statistics: {columnGap: SPACING.xxl, rowGap: SPACING.sm},
-  totals: {columnGap: SPACING.xxl},
-  wideStatistics: {columnGap: SPACING.xxxl},
   link: {alignSelf: 'flex-start', margin: -SPACING.sm, marginTop: 0},
 }));

@@ -9,13 +9,13 @@ import {RADII, SPACING} from '@constants/theme';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {useKioskLayout} from '../common/useKioskLayout';
 
-export function PunchTile({type, hint, isFilled, onPress}) {
+export function PunchTile({type, hint, isFilled, isSingle, onPress}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {isTablet, hasTwoPanes} = useKioskLayout();
   const tone = PUNCH_TONES[type];
   const label = t(`punchTypes.${type}`);
-  const chipSize = isTablet ? 68 : 52;
+  const chipSize = (isTablet ? 68 : 52) * (isSingle ? 1.5 : 1);
   const [largeVariant, smallVariant] = isTablet
     ? ['display', 'largeTitle']
     : ['largeTitle', 'title'];
@@ -29,6 +29,7 @@ export function PunchTile({type, hint, isFilled, onPress}) {
         isTablet && styles.tabletTile,
         hasTwoPanes ? styles.upright : styles.horizontal,
         isFilled && styles.filled,
+        isSingle && styles.single,
       ]}>
       <Circle size={chipSize} color={isFilled ? 'lightOverlay' : `${tone}Tint`}>
         <Icon
@@ -37,15 +38,18 @@ export function PunchTile({type, hint, isFilled, onPress}) {
           color={isFilled ? 'onPrimary' : tone}
         />
       </Circle>
-      <View style={!hasTwoPanes && styles.text}>
+      <View style={!hasTwoPanes && !isSingle && styles.text}>
         <AppText
           variant={isFilled ? largeVariant : smallVariant}
-          color={isFilled ? 'onPrimary' : 'text'}>
+          color={isFilled ? 'onPrimary' : 'text'}
+          isCentered={isSingle}
+          style={isSingle && isTablet && styles.singleLabel}>
           {label}
         </AppText>
         <AppText
           variant={isTablet ? 'kioskBody' : 'body'}
-          color={isFilled ? 'onPrimary' : 'secondaryText'}>
+          color={isFilled ? 'onPrimary' : 'secondaryText'}
+          isCentered={isSingle}>
           {hint}
         </AppText>
       </View>
@@ -71,5 +75,12 @@ const useStyles = createStyleHook(colors => ({
     borderColor: colors.primary,
     backgroundColor: colors.primary,
   },
+  single: {
+    flexDirection: 'column',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+  },
+  singleLabel: {fontSize: 48, lineHeight: 68},
   text: {flex: 1},
 }));

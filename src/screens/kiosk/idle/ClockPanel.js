@@ -20,7 +20,7 @@ export function ClockPanel({hasReaderHint, style}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {width, height} = useLayout();
-  const {hasTwoPanes, isSpacious, gap} = useKioskLayout();
+  const {hasTwoPanes, isTablet, isSpacious, gap} = useKioskLayout();
   const {clock} = useKiosk().runtime;
   const {catalog, isOnline, unsentCount} = useSelector(selectKioskStatus);
   const time = useCurrentTime(60_000, clock.getTime);
@@ -52,7 +52,7 @@ export function ClockPanel({hasReaderHint, style}) {
           size={Math.min(clockSize, MAX_CLOCK_SIZE)}
         />
       </View>
-      {hasReaderHint && (
+      {hasReaderHint && (isTablet || isOnline) && (
         <Row gap={SPACING.lg} style={isSpacious && styles.hint}>
           <Icon
             name="contactless-payment-circle-outline"

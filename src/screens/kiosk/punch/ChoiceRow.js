@@ -3,10 +3,12 @@ import {Button} from '@components/buttons/Button';
 import {AppText} from '@components/display/AppText';
 import {SPACING} from '@constants/theme';
 import {createStyleHook} from '@providers/ThemeProvider';
+import {useKioskLayout} from '../common/useKioskLayout';
 
 /** @param {{options: {value, label: string}[]}} props */
 export function ChoiceRow({label, options, value, onChange}) {
   const styles = useStyles();
+  const {isTablet} = useKioskLayout();
   return (
     <View style={styles.field}>
       <AppText variant="heading">{label}</AppText>
@@ -16,9 +18,10 @@ export function ChoiceRow({label, options, value, onChange}) {
             key={option.value}
             role="radio"
             aria-checked={option.value === value}
-            size="large"
+            size={isTablet ? 'large' : 'small'}
             variant={option.value === value ? 'primary' : 'secondary'}
             label={option.label}
+            icon={option.value === value ? 'check' : undefined}
             onPress={() => onChange(option.value)}
             style={styles.option}
           />
@@ -30,6 +33,6 @@ export function ChoiceRow({label, options, value, onChange}) {
 
 const useStyles = createStyleHook(() => ({
   field: {gap: SPACING.sm},
-  options: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md},
+  options: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   option: {flexGrow: 1},
 }));

@@ -113,10 +113,15 @@ export function MissedPunchScreen({
         </>
       }>
       <View style={[styles.form, hasTwoPanes && styles.twoPanes]}>
-        <View style={[styles.choices, hasTwoPanes && styles.pane]}>
+        <View
+          style={[
+            styles.choices,
+            isTablet && styles.tabletChoices,
+            hasTwoPanes && styles.pane,
+          ]}>
           <Banner
             tone={isClockOutForgotten ? 'warning' : 'info'}
-            variant={isTablet ? 'kioskBody' : 'body'}
+            variant={isTablet ? 'kioskBody' : 'caption'}
             message={[
               lastPunch && t('kiosk.missed.lastPunch', lastPunch),
               t(
@@ -170,6 +175,7 @@ const useStyles = createStyleHook(() => ({
   form: {flexGrow: 1, gap: SPACING.lg},
   twoPanes: {flexDirection: 'row', gap: SPACING.xxxl},
   pane: {flex: 1},
-  choices: {gap: SPACING.xl},
+  choices: {gap: SPACING.md},
+  tabletChoices: {gap: SPACING.xl},
   alternatives: {flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.md},
 }));

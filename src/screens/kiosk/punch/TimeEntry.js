@@ -7,6 +7,7 @@ import {splitTimeDigits} from '@kiosk/missedPunch';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {EntryDisplay} from '../common/EntryDisplay';
 import {DIGIT_ROWS, Keypad} from '../common/Keypad';
+import {useKioskLayout} from '../common/useKioskLayout';
 
 const MAX_DIGIT_COUNT = 4;
 
@@ -20,6 +21,7 @@ export function TimeEntry({
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {isTablet} = useKioskLayout();
   const {digits, meridiem} = value;
   const {hourText, minuteText} = splitTimeDigits(digits);
   const suffix = meridiem ? ` ${meridiem.toUpperCase()}` : '';
@@ -49,6 +51,7 @@ export function TimeEntry({
       <Keypad
         isOutlined
         gap={SPACING.sm}
+        minKeyHeight={isTablet ? SIZES.keypadKey : SIZES.control}
         rows={[...DIGIT_ROWS, isTwelveHourClock ? [amKey, '0', pmKey] : ['0']]}
         onCharacter={digit =>
           onChange({

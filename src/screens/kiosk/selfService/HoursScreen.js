@@ -5,7 +5,6 @@ import {Row} from '@components/layout/Row';
 import {SPACING} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
 import {useKiosk} from '@providers/KioskProvider';
-import {createStyleHook} from '@providers/ThemeProvider';
 import {formatWorkedTime} from '../common/formatWorkedTime';
 import {KioskScreen} from '../common/KioskScreen';
 import {Statistic} from '../common/Statistic';
@@ -15,7 +14,6 @@ import {ResourceContent} from './ResourceContent';
 
 export function HoursScreen({associate, hours}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const {getLocalDate, formatMonthDay} = useFormatters();
   const {isTablet} = useKioskLayout();
   const today = getLocalDate(useKiosk().runtime.clock.getTime());
@@ -41,9 +39,7 @@ export function HoursScreen({associate, hours}) {
     return (
       <>
         <Card>
-          <Row
-            isWrapping
-            style={[styles.totals, isTablet && styles.wideTotals]}>
+          <Row isWrapping gap={isTablet ? SPACING.xxxl : SPACING.xl}>
             {totals.map(([key, seconds]) => (
               <Statistic
                 key={key}
@@ -80,8 +76,3 @@ export function HoursScreen({associate, hours}) {
     </KioskScreen>
   );
 }
-
-const useStyles = createStyleHook(() => ({
-  totals: {columnGap: SPACING.xl},
-  wideTotals: {columnGap: SPACING.xxxl, paddingHorizontal: SPACING.sm},
-}));
