@@ -7,10 +7,11 @@ export const TIME_ZONE = 'America/New_York';
 /** Returns {get, post, put, patch, delete}, which resolve to the body or throw on an error status. */
 export function createApiClient(token, headers = {}) {
   async function sendRequest(method, path, body) {
+    const isForm = body instanceof FormData;
     const response = await fetch(process.env.E2E_API_URL + path, {
       method,
       headers: {
-        'Content-Type': 'application/json',
+        ...(!isForm && {'Content-Type': 'application/json'}),
         ...headers,
         Authorization: `Bearer ${token}`,
       },
