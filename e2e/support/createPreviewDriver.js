@@ -1,9 +1,15 @@
+// An inactive tab stays laid out behind the active one, so Playwright calls it visible.
+const OUTSIDE_INACTIVE_TABS = ':not([aria-hidden="true"] *)';
+
 /** The steps that tests share. Locators match exact names on the visible screen. */
 export function createPreviewDriver(page, t) {
   const getByRole = (role, name) => page.getByRole(role, {name, exact: true});
   const getButton = name => getByRole('button', name);
   const getText = text =>
-    page.getByText(text, {exact: true}).filter({visible: true});
+    page
+      .getByText(text, {exact: true})
+      .and(page.locator(OUTSIDE_INACTIVE_TABS))
+      .filter({visible: true});
   const getInput = label =>
     page
       .getByLabel(label, {exact: true})
