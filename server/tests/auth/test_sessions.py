@@ -99,3 +99,8 @@ def test_refresh_token_expires_after_30_days(app, tenant):
         response = create_client(app, tenant.refresh_token).post("/auth/refresh")
 
     assert response.json["code"] == "token_expired"
+
+
+@pytest.mark.parametrize("token", ["a", "a.b.c", "e30.e30.", "W10.W10.W10", "é.é.é", "a" * 10_000])
+def test_malformed_token_is_refused(app, token):
+    assert create_client(app, token).get("/settings").json["code"] == "token_invalid"

@@ -12,7 +12,7 @@ from timecard.accounts.schemas import (
     PasswordReset,
     ResetCodeRequest,
 )
-from timecard.accounts.tasks import send_reset_code
+from timecard.accounts.tasks import enqueue_reset_code
 from timecard.api.openapi import declare_response
 from timecard.api.pagination import Page, PageQuery
 from timecard.auth.guards import admin_required, get_current_admin, get_current_org_id
@@ -94,7 +94,7 @@ def post_reset_code(json: ResetCodeRequest) -> None:
     """Email a reset code. The response is the same whether or not the account exists."""
     CODE_ADDRESS_LIMIT.count_attempt(request.remote_addr)
     CODE_EMAIL_LIMIT.count_attempt(json.email)
-    send_reset_code.delay(json.email, json.language)
+    enqueue_reset_code(json.email, json.language)
 
 
 @blueprint.post("/auth/password-resets")

@@ -1,5 +1,6 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import * as yup from 'yup';
 import {useChangePassword} from '@api/accounts';
 import {Card} from '@components/cards/Card';
@@ -9,6 +10,7 @@ import {PasswordField} from '@components/inputs/PasswordField';
 import {FormScreen} from '@components/layout/FormScreen';
 import {useApiForm} from '@hooks/useApiForm';
 import {useToast} from '@providers/ToastProvider';
+import {selectRegistration} from '@store/kioskSlice';
 import {buildFieldSchema} from '@utils/fieldSchemas';
 
 export function ChangePasswordScreen({navigation}) {
@@ -16,6 +18,10 @@ export function ChangePasswordScreen({navigation}) {
   const showToast = useToast();
   const changePassword = useChangePassword();
   const newPasswordRef = useRef(null);
+  // A kiosk is shared, so its password manager must not offer to save these.
+  const autofillProps = useSelector(selectRegistration) && {
+    autoComplete: 'off',
+  };
   const form = useApiForm({
     initialValues: {currentPassword: '', newPassword: ''},
     validationSchema: yup.object({
@@ -37,9 +43,10 @@ export function ChangePasswordScreen({navigation}) {
           autoComplete="current-password"
           enterKeyHint="next"
           onSubmitEditing={() => newPasswordRef.current.focus()}
+          {...autofillProps}
           {...form.getInputProps('currentPassword')}
         />
-        <NewPasswordField ref={newPasswordRef} form={form} />
+        <NewPasswordField ref={newPasswordRef} form={form} {...autofillProps} />
       </Card>
       <Banner message={t('accounts.changePassword.notice')} />
     </FormScreen>

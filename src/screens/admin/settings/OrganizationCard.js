@@ -31,7 +31,7 @@ export function OrganizationCard({settings}) {
       />
       <SettingRow
         icon="cash-clock"
-        title={t('settings.pay')}
+        title={t('timecards.settings.title')}
         values={[
           t(`settings.payPeriods.${settings.payPeriod}`),
           t(`settings.overtimeRules.${settings.overtimeRule}`),
