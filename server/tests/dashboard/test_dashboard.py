@@ -3,7 +3,6 @@ from zoneinfo import ZoneInfo
 
 import pytest
 import time_machine
-from sqlalchemy import event
 
 from tests.factories import (
     TIME_ZONE,
@@ -13,7 +12,7 @@ from tests.factories import (
     register_device,
     send_punch,
 )
-from timecard.database import db
+from tests.query_counts import count_queries
 
 
 def get_dashboard(tenant):
@@ -141,25 +140,11 @@ def test_tablet_that_missed_two_calls_is_offline(tenant, device_client):
     assert [device["id"] for device in devices] == [device_client.device_id]
 
 
-def count_dashboard_queries(tenant):
-    statements = []
-    with tenant.app.app_context():
-        engine = db.engine
-
-    def record_statement(_connection, _cursor, statement, *_arguments):
-        statements.append(statement)
-
-    event.listen(engine, "before_cursor_execute", record_statement)
-    get_dashboard(tenant)
-    event.remove(engine, "before_cursor_execute", record_statement)
-    return len(statements)
-
-
 def test_query_count_does_not_depend_on_the_rows(tenant):
-    expected_count = count_dashboard_queries(tenant)
+    expected_count = count_queries(tenant, "/dashboard")
     for _ in range(3):
         associate = create_associate(tenant)
         schedule_shift(tenant, associate, hours_ago=3)
         send_punch(register_device(tenant), associate, "in", get_past_time(hours=27))
 
-    assert count_dashboard_queries(tenant) == expected_count
+    assert count_queries(tenant, "/dashboard") == expected_count

@@ -1,4 +1,7 @@
-from tests.factories import create_associate, create_shift
+import pytest
+
+from tests.factories import create_associate, create_job, create_shift
+from tests.query_counts import count_queries
 from tests.shifts.helpers import deactivate_associate
 
 
@@ -31,3 +34,12 @@ def test_search_finds_an_associate_without_shifts(tenant, associate):
     create_associate(tenant, displayName="Jon Weber")
 
     assert list_week(tenant, search="weber") == {"Jon Weber": []}
+
+
+@pytest.mark.parametrize("path", ["/shifts", "/shifts/week?weekStart=2026-03-02"])
+def test_query_count_does_not_depend_on_the_rows(tenant, path):
+    expected_count = count_queries(tenant, path)
+    for _ in range(3):
+        create_shift(tenant, create_associate(tenant), jobId=create_job(tenant)["id"])
+
+    assert count_queries(tenant, path) == expected_count
