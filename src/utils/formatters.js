@@ -49,12 +49,20 @@ export function createFormatters(language, timeZone) {
   const formatLocalTime = localTime =>
     moment.utc(localTime, TIME_FORMAT).locale(language).format(formats.time);
 
-  function formatDate(value) {
-    const isCurrentYear = parseValue(value).isSame(Date.now(), 'year');
-    return formatValue(
+  const isCurrentYear = value => parseValue(value).isSame(Date.now(), 'year');
+  const formatDate = value =>
+    formatValue(
       value,
-      isCurrentYear ? formats.date : formats.dateWithYear,
+      isCurrentYear(value) ? formats.date : formats.dateWithYear,
     );
+  const formatMonthDay = value => formatValue(value, formats.monthDay);
+
+  /** Adds the year of lastDate unless it is the current one. */
+  function formatDateRange(firstDate, lastDate) {
+    const range = `${formatMonthDay(firstDate)} – ${formatMonthDay(lastDate)}`;
+    return isCurrentYear(lastDate)
+      ? range
+      : `${range}, ${formatValue(lastDate, 'YYYY')}`;
   }
 
   return {
@@ -63,7 +71,8 @@ export function createFormatters(language, timeZone) {
     formatLocalTime,
     formatDate,
     formatLongDate: value => formatValue(value, formats.longDate),
-    formatMonthDay: value => formatValue(value, formats.monthDay),
+    formatMonthDay,
+    formatDateRange,
     formatWeekday: value => formatValue(value, 'ddd'),
     formatDateTime: value => `${formatDate(value)} · ${formatTime(value)}`,
     formatRelativeTime: value => parseValue(value).fromNow(),

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HeaderAction} from '@components/buttons/HeaderAction';
 import {SearchField} from '@components/inputs/SearchField';
@@ -25,11 +25,14 @@ export function SchedulesScreen({navigation, route}) {
   const [searchInput, setSearchInput] = useState('');
   const search = useDebouncedValue(searchInput);
   const selectDate = date => navigation.setParams({date});
-  const openEditor = params =>
-    navigation.navigate(ROUTES.shiftEditor, {
-      date: week.selectedDate,
-      ...params,
-    });
+  const openEditor = useCallback(
+    params =>
+      navigation.navigate(ROUTES.shiftEditor, {
+        date: week.selectedDate,
+        ...params,
+      }),
+    [navigation, week.selectedDate],
+  );
 
   const searchField = (
     <SearchField

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '@components/display/AppText';
@@ -8,8 +9,16 @@ import {sumShiftHours} from './calendar';
 import {useNameColumnWidth} from './useNameColumnWidth';
 import {WeekGridCell} from './WeekGridCell';
 
-/** @param {{schedule: import('@api/shifts').WeekSchedule}} props */
-export function WeekGridRow({schedule, week, onOpenEditor}) {
+/**
+ * Memoized, because each keystroke in the search field renders the list.
+ *
+ * @param {{schedule: import('@api/shifts').WeekSchedule}} props
+ */
+export const WeekGridRow = memo(function WeekGridRow({
+  schedule,
+  week,
+  onOpenEditor,
+}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {timeZone} = useFormatters();
@@ -40,7 +49,7 @@ export function WeekGridRow({schedule, week, onOpenEditor}) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook(() => ({
   row: {padding: SPACING.xs},

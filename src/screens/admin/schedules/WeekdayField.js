@@ -37,7 +37,7 @@ export function WeekdayField({value, onChange, ...fieldProps}) {
 
   return (
     <Field {...fieldProps}>
-      <Row isWrapping gap={2} style={styles.chips}>
+      <Row gap={2} style={styles.chips}>
         {dates.map(renderChip)}
       </Row>
     </Field>
@@ -50,7 +50,8 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'space-between',
   },
   chip: {
-    width: SIZES.touchTarget,
+    flex: 1,
+    maxWidth: SIZES.touchTarget,
     height: SIZES.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

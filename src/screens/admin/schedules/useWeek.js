@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {useSettings} from '@api/settings';
 import {useCurrentTime} from '@hooks/useCurrentTime';
 import {useFormatters} from '@hooks/useFormatters';
@@ -7,13 +8,13 @@ const MINUTE_MS = 60_000;
 
 /** Returns the organization's workweek that contains `date`, or today without it. */
 export function useWeek(date) {
-  const {getLocalDate, formatMonthDay} = useFormatters();
+  const {getLocalDate, formatDateRange} = useFormatters();
   const {workweekStartDay} = useSettings().data;
   const today = getLocalDate(useCurrentTime(MINUTE_MS));
-  const selectedDate = date ?? today;
-  const dates = listWeekDates(selectedDate, workweekStartDay);
-  const range = `${formatMonthDay(dates[0])} – ${formatMonthDay(dates[6])}`;
-  const year = dates[6].slice(0, 4);
-  const label = today.startsWith(year) ? range : `${range}, ${year}`;
-  return {today, selectedDate, dates, label};
+  return useMemo(() => {
+    const selectedDate = date ?? today;
+    const dates = listWeekDates(selectedDate, workweekStartDay);
+    const label = formatDateRange(dates[0], dates[6]);
+    return {today, selectedDate, dates, label};
+  }, [date, today, workweekStartDay, formatDateRange]);
 }

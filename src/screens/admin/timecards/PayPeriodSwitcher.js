@@ -6,19 +6,14 @@ import {addDays} from '@utils/formatters';
 /** `period` is from useSelectedPeriod. If it failed to load, both arrows return to today. */
 export function PayPeriodSwitcher({period: {range, selectDate}, style}) {
   const {t} = useTranslation();
-  const {formatMonthDay, getLocalDate} = useFormatters();
-
-  function formatRange({rangeStart, rangeEnd}) {
-    const year = rangeEnd.slice(0, 4);
-    const dates = `${formatMonthDay(rangeStart)} – ${formatMonthDay(rangeEnd)}`;
-    return getLocalDate(Date.now()).startsWith(year)
-      ? dates
-      : `${dates}, ${year}`;
-  }
-
+  const {formatDateRange} = useFormatters();
   return (
     <PeriodSwitcher
-      label={range ? formatRange(range) : t('timecards.settings.payPeriod')}
+      label={
+        range
+          ? formatDateRange(range.rangeStart, range.rangeEnd)
+          : t('timecards.settings.payPeriod')
+      }
       previousLabel={t('timecards.previousPeriod')}
       nextLabel={t('timecards.nextPeriod')}
       onPrevious={() => selectDate(range && addDays(range.rangeStart, -1))}
