@@ -15,6 +15,7 @@ class Environment(BaseSettings):
 
     database_url: str
     database_pool_size: int = Field(default=20, ge=1)
+    database_pool_pre_ping: bool = False
     secret_key: str = Field(min_length=32)
     photo_directory: Path
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
@@ -51,8 +52,9 @@ def build_celery_config(environment: Environment) -> dict[str, Any]:
         # Remote control needs fanout, which the PostgreSQL broker lacks.
         "worker_enable_remote_control": False,
         "worker_hijack_root_logger": False,
-        # Every schedule is an interval, so beat needs no state file.
-        "beat_scheduler": "celery.beat:Scheduler",
+        # No task is acknowledged late; leaving this unset logs a warning at each reconnection.
+        "worker_cancel_long_running_tasks_on_connection_loss": True,
+        "beat_scheduler": "timecard.background.schedule:PooledScheduler",
     }
 
 
@@ -66,6 +68,7 @@ def build_flask_config(environment: Environment) -> dict[str, Any]:
             "max_overflow": 0,
             # The most recently used connection has the warmest caches.
             "pool_use_lifo": True,
+            "pool_pre_ping": environment.database_pool_pre_ping,
             "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 5},
             # Bound parameters include badge IDs, which must not reach the log.
             "hide_parameters": True,

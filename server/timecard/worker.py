@@ -1,5 +1,7 @@
 """Production entry point of Celery: `celery --app timecard.worker worker`, or `beat`."""
 
 from timecard.app import create_app
+from timecard.config import Environment
 
-celery = create_app().extensions["celery"]
+# A client retries a request that met a stale connection, but nothing would retry such a task.
+celery = create_app(Environment(database_pool_pre_ping=True)).extensions["celery"]

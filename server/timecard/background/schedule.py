@@ -5,6 +5,7 @@ from datetime import timedelta
 from typing import Any
 
 from celery import shared_task
+from celery.beat import Scheduler
 
 BEAT_SCHEDULE: dict[str, dict[str, Any]] = {}
 
@@ -20,3 +21,12 @@ def periodic_task(interval: timedelta) -> Callable[[Callable[[], None]], Callabl
         return shared_task(name=name)(function)
 
     return register_task
+
+
+class PooledScheduler(Scheduler):
+    """Keeps no state file, since every schedule is an interval, and publishes through the pool.
+
+    Scheduler caches one producer, which never reconnects to the PostgreSQL broker after an outage.
+    """
+
+    producer = None  # type: ignore[assignment]
