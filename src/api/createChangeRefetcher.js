@@ -44,7 +44,10 @@ export function createChangeRefetcher(queryClient) {
     if (pendingResources.size === 0) {
       return;
     }
-    timer = setTimeout(refetchPendingQueries, REFETCH_INTERVAL_MS);
+    // Every administrator receives a change at the same moment; jitter keeps
+    // their refetches from reaching the server together.
+    const delayMs = REFETCH_INTERVAL_MS * (1 + Math.random() / 2);
+    timer = setTimeout(refetchPendingQueries, delayMs);
     const resources = pendingResources;
     const filters = {
       // The kiosk's queries share the cache, and their keys are not paths.

@@ -72,6 +72,6 @@ test('lets a slow fetch finish, and then refetches', async () => {
   await jest.advanceTimersByTimeAsync(REFETCH_INTERVAL_MS * 2);
   expect(queryFn).toHaveBeenCalledTimes(1);
 
-  await jest.advanceTimersByTimeAsync(REFETCH_INTERVAL_MS);
+  await jest.advanceTimersByTimeAsync(REFETCH_INTERVAL_MS * 2);
   expect(queryFn).toHaveBeenCalledTimes(2);
 });
