@@ -2,7 +2,7 @@
 // Usage: node dev/preview/serve.js <entry file> [API URL]
 const Metro = require('metro');
 const {assertPortsAreFree, exitWithError} = require('../startupChecks');
-const {HOST} = require('../settings');
+const {HOST, ROOT_DIRECTORY} = require('../settings');
 const {createPageMiddleware} = require('./createPageMiddleware');
 const metroConfig = require('./metro.config');
 const {PREVIEW_PORT, PREVIEW_URL} = require('./address');
@@ -16,6 +16,7 @@ async function servePreview(entryPath, apiUrl = '') {
   await Metro.runServer(
     {
       ...metroConfig,
+      watchFolders: [ROOT_DIRECTORY],
       server: {...metroConfig.server, port: PREVIEW_PORT, enhanceMiddleware},
       reporter: {update: ({error}) => error && console.error(error.message)},
     },
