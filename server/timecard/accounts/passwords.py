@@ -18,13 +18,14 @@ from timecard.auth.operations import find_admin_by_email, revoke_admin_sessions
 from timecard.clock import get_current_time
 from timecard.database import db, get_org_row
 from timecard.errors import ApiError
+from timecard.threads import run_in_thread
 
 RESET_CODE_LIFETIME = timedelta(minutes=15)
 
 
 def change_password(caller: AdminIdentity, change: PasswordChange) -> None:
     admin = get_org_row(AdminUser, caller.org_id, caller.id, lock=True)
-    if not check_password_hash(admin.password_hash, change.current_password):
+    if not run_in_thread(check_password_hash, admin.password_hash, change.current_password):
         raise ApiError(403, "wrong_password", "currentPassword does not match")
     set_password(admin, change.new_password, kept_session_id=caller.session_id)
 
@@ -68,6 +69,6 @@ def hash_reset_code(admin_id: UUID, code: str) -> str:
 
 
 def set_password(admin: AdminUser, password: str, kept_session_id: UUID | None = None) -> None:
-    admin.password_hash = generate_password_hash(password)
+    admin.password_hash = run_in_thread(generate_password_hash, password)
     db.session.execute(delete(PasswordResetCode).where(PasswordResetCode.admin_id == admin.id))
     revoke_admin_sessions(admin, kept_session_id)

@@ -12,6 +12,7 @@ from timecard.database import db, translate_constraint_errors
 from timecard.errors import ConflictError, UnauthorizedError
 from timecard.live.changes import record_change
 from timecard.organizations.operations import create_organization
+from timecard.threads import run_in_thread
 
 
 def create_owner_and_organization(signup: SignupRequest) -> AdminUser:
@@ -21,7 +22,10 @@ def create_owner_and_organization(signup: SignupRequest) -> AdminUser:
 
 def create_admin(org_id: UUID, email: str, password: str, role: AdminRole) -> AdminUser:
     admin = AdminUser(
-        org_id=org_id, email=email, password_hash=generate_password_hash(password), role=role
+        org_id=org_id,
+        email=email,
+        password_hash=run_in_thread(generate_password_hash, password),
+        role=role,
     )
     error = ConflictError("email_in_use", f"email {email!r} belongs to another administrator")
     with translate_constraint_errors({"uq_admin_users_email": error}):
@@ -39,7 +43,9 @@ def verify_credentials(email: str, password: str) -> AdminUser:
     # Without the lock, a sign-in during a password change would leave a session unrevoked.
     admin = find_admin_by_email(email, lock=True)
     # Hashing for an unknown email too keeps the response time from revealing accounts.
-    is_match = check_password_hash(admin.password_hash if admin else get_dummy_hash(), password)
+    is_match = run_in_thread(
+        check_password_hash, admin.password_hash if admin else get_dummy_hash(), password
+    )
     if admin is None or not is_match:
         raise UnauthorizedError("invalid_credentials", "email and password do not match")
     return admin
@@ -47,7 +53,7 @@ def verify_credentials(email: str, password: str) -> AdminUser:
 
 @cache
 def get_dummy_hash() -> str:
-    return generate_password_hash(token_hex())
+    return run_in_thread(generate_password_hash, token_hex())
 
 
 def create_session(admin: AdminUser) -> SessionResponse:

@@ -6,8 +6,9 @@ Compressing 10,000 entries takes about 100 ms, so it runs in a thread, off the e
 
 import zlib
 
-import gevent
 from flask import Response, request
+
+from timecard.threads import run_in_thread
 
 GZIP_WINDOW_BITS = 16 + zlib.MAX_WBITS
 COMPRESSION_LEVEL = 5
@@ -15,7 +16,7 @@ COMPRESSION_LEVEL = 5
 
 def compress_response(response: Response) -> Response:
     if request.accept_encodings["gzip"]:
-        response.set_data(gevent.get_hub().threadpool.apply(compress_body, [response.get_data()]))
+        response.set_data(run_in_thread(compress_body, response.get_data()))
         response.content_encoding = "gzip"
     return response
 
