@@ -156,3 +156,13 @@ def test_xlsx_replaces_control_characters(device_client, associate, read_xlsx_ex
     send_punches(device_client, associate, ("in", "2026-06-08 08:00", build_answers("a\x07b")))
 
     assert read_xlsx_export("punches")[0]["Answers"].value == "Any notes: a b"
+
+
+def test_punch_log_holds_the_voided_punch_of_an_inactive_associate(
+    tenant, device_client, associate, read_csv_export
+):
+    [punch_id] = send_punches(device_client, associate, ("in", "2026-06-08 08:00"))
+    correct_punch(tenant, punch_id, voided=True)
+    tenant.client.delete(f"/associates/{associate['id']}")
+
+    assert [row["Status"] for row in read_csv_export("punches")] == ["Superseded", "Voided"]

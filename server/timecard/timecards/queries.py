@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, any_, bindparam, exists, or_, select
+from sqlalchemy import ColumnElement, Select, any_, bindparam, exists, func, or_, select
 from sqlalchemy.orm import joinedload, load_only
 
 from timecard.api.pagination import Page, PageQuery, encode_cursor, fetch_page
@@ -13,6 +13,7 @@ from timecard.associates.models import Associate
 from timecard.associates.operations import build_search_condition, get_associate
 from timecard.auth.models import AdminUser
 from timecard.database import db
+from timecard.punches.models import Punch
 from timecard.timecards.calculation import ComputedHours, HoursCalculator
 from timecard.timecards.models import TimecardApproval
 from timecard.timecards.periods import DateRange
@@ -70,8 +71,13 @@ def build_approval_conditions(date_range: DateRange) -> list[ColumnElement[bool]
 
 
 def select_candidates(org_id: UUID, calculator: HoursCalculator) -> Select[Associate]:
-    """Select the associates, except inactive ones whose timecard is certain to be empty."""
+    """Select the associates, except inactive ones with nothing to show for the range."""
     range_start_time = datetime.fromtimestamp(calculator.calendar.range_start_time, UTC)
+    latest_punch_time = (
+        select(func.max(Punch.punch_time))
+        .where(Punch.associate_id == Associate.id)
+        .scalar_subquery()
+    )
     has_approval = exists().where(
         TimecardApproval.associate_id == Associate.id,
         *build_approval_conditions(calculator.date_range),
@@ -81,7 +87,7 @@ def select_candidates(org_id: UUID, calculator: HoursCalculator) -> Select[Assoc
         or_(
             Associate.active,
             Associate.status != "off",
-            Associate.replayed_until >= range_start_time,
+            latest_punch_time >= range_start_time,
             has_approval,
         ),
     )

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useApproveTimecard, useReopenTimecard} from '@api/timecards';
 import {Button} from '@components/buttons/Button';
 import {Row} from '@components/layout/Row';
+import {SIZES} from '@constants/theme';
 import {useConfirmedAction} from '@hooks/useConfirmedAction';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {useToast} from '@providers/ToastProvider';
@@ -67,7 +68,7 @@ export function ApprovalActions({timecard}) {
   }
 
   return (
-    <Row>
+    <Row style={styles.actions}>
       {timecard.approval && (
         <Button
           variant="secondary"
@@ -90,5 +91,6 @@ export function ApprovalActions({timecard}) {
 }
 
 const useStyles = createStyleHook(() => ({
+  actions: {width: '100%', maxWidth: SIZES.form, alignSelf: 'center'},
   button: {flexGrow: 1, flexShrink: 1},
 }));

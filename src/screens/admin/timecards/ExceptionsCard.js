@@ -105,5 +105,5 @@ function ExceptionRow({exception, timecard}) {
 
 const useStyles = createStyleHook(() => ({
   actions: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg},
-  action: {flexGrow: 1, flexShrink: 1},
+  action: {flex: 1, paddingHorizontal: SPACING.sm},
 }));

@@ -26,11 +26,7 @@ export function ExportActions({request}) {
   if (!error && fileExport?.status === 'ready') {
     return (
       <>
-        <Banner
-          tone="success"
-          variant="caption"
-          message={t('timecards.export.ready', {filename: fileExport.filename})}
-        />
+        <Banner tone="success" message={t('timecards.export.ready')} />
         <Button
           icon="export-variant"
           label={t('timecards.export.share')}

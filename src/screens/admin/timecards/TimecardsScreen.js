@@ -25,6 +25,12 @@ const QUERIES_BY_FILTER = {
   unapproved: {needsApproval: true},
 };
 
+function formatFilterLabel(t, filter, summary) {
+  const label = t(`timecards.filters.${filter}`);
+  const count = filter === 'exceptions' && summary?.withExceptionsCount;
+  return count ? `${label} (${count})` : label;
+}
+
 /** The route parameters are `date`, and `filter`, a key of QUERIES_BY_FILTER. */
 export function TimecardsScreen({navigation, route}) {
   const {t} = useTranslation();
@@ -41,8 +47,9 @@ export function TimecardsScreen({navigation, route}) {
   const summaryQuery = useTimecardSummary(period.range);
   const date = period.range?.rangeStart;
   const isInline = isWide && isLandscape;
-  const hasSummary =
-    summaryQuery.data && listQuery.data?.length > 0 && !debouncedSearch;
+  const summary = debouncedSearch ? undefined : summaryQuery.data;
+  const hasSummaryCard =
+    summary && filter !== 'exceptions' && listQuery.data?.length > 0;
   const refetch = () =>
     Promise.all([listQuery.refetch(), summaryQuery.refetch()]);
 
@@ -82,7 +89,7 @@ export function TimecardsScreen({navigation, route}) {
             onChange={value => navigation.setParams({filter: value})}
             options={Object.keys(QUERIES_BY_FILTER).map(value => ({
               value,
-              label: t(`timecards.filters.${value}`),
+              label: formatFilterLabel(t, value, summary),
             }))}
           />
         </>
@@ -90,7 +97,7 @@ export function TimecardsScreen({navigation, route}) {
       <PagedList
         query={period.getDisplayedQuery({...listQuery, refetch})}
         getKey={timecard => timecard.associateId}
-        header={hasSummary && <PeriodSummaryCard summary={summaryQuery.data} />}
+        header={hasSummaryCard && <PeriodSummaryCard summary={summary} />}
         emptyState={
           <TimecardsEmptyState filter={filter} search={debouncedSearch} />
         }
