@@ -1,10 +1,4 @@
-import {
-  getStateKey,
-  readValue,
-  readValues,
-  removeKeys,
-  writeCacheValue,
-} from './storage';
+import {getStateKey, readValue, readValues, writeCacheValue} from './storage';
 
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -29,8 +23,7 @@ export function createAssociateCache(storage, orgId, getTime) {
 
     async removeExpiredEntries() {
       const entries = [...(await readValues(storage, keyPrefix))];
-      await removeKeys(
-        storage,
+      await storage.removeMany(
         entries.filter(([, entry]) => isExpired(entry)).map(([key]) => key),
       );
     },

@@ -1,4 +1,4 @@
-import {getStateKey, readValues, removeKeys} from './storage';
+import {getStateKey, readValues} from './storage';
 import {INITIAL_WORK_STATE} from './transitions';
 
 const STATE_FIELDS = Object.keys(INITIAL_WORK_STATE);
@@ -61,7 +61,7 @@ export async function createLocalStates(storage, orgId) {
         .filter(([key, value]) => valuesByKey.get(key) === value)
         .map(([key]) => key);
       keys.forEach(key => valuesByKey.delete(key));
-      return removeKeys(storage, keys);
+      return storage.removeMany(keys);
     };
   }
 

@@ -4,7 +4,6 @@ import {
   listKeys,
   PUNCH_PREFIX,
   readValues,
-  removeKeys,
 } from './storage';
 
 const SEQUENCE_DIGIT_COUNT = 12;
@@ -60,7 +59,7 @@ export async function createPunchQueue(storage, orgId, onChange) {
 
   async function removeRecords(records) {
     const keys = records.map(record => record.key);
-    await removeKeys(storage, keys);
+    await storage.removeMany(keys);
     keys.forEach(key => recordsByKey.delete(key));
     onChange();
   }

@@ -1,3 +1,5 @@
+import {shallowEqual} from 'react-redux';
+import {createSerialTask} from './createSerialTask';
 import {getStateKey, readValue, readValues} from './storage';
 
 /** @typedef {import('@api/schema').components['schemas']['RosterEntry']} RosterEntry */
@@ -21,6 +23,7 @@ export async function createRosterCache(storage, orgId) {
   const entriesByQrHash = new Map();
   const unsavedChunkNames = new Set();
   let catalog = await readValue(storage, catalogKey);
+  let isCatalogSaved = true;
 
   const getEntry = id => chunksByName.get(getChunkName(id))?.get(id);
 
@@ -45,8 +48,8 @@ export async function createRosterCache(storage, orgId) {
   function putEntry(entry) {
     const cachedEntry = getEntry(entry.id);
     if (
-      cachedEntry &&
-      Date.parse(cachedEntry.updatedAt) > Date.parse(entry.updatedAt)
+      shallowEqual(cachedEntry, entry) ||
+      Date.parse(cachedEntry?.updatedAt) > Date.parse(entry.updatedAt)
     ) {
       return;
     }
@@ -61,20 +64,26 @@ export async function createRosterCache(storage, orgId) {
     }
   }
 
-  async function saveChanges() {
+  /** The catalog holds the next refresh's updatedSince, so it is written with the chunks, atomically. */
+  async function writeChanges() {
     const names = [...unsavedChunkNames];
     const entries = names.map(name => [
       chunkPrefix + name,
       JSON.stringify([...chunksByName.get(name).values()]),
     ]);
+    if (!isCatalogSaved) {
+      entries.push([catalogKey, JSON.stringify(catalog)]);
+    }
+    if (entries.length === 0) {
+      return;
+    }
     unsavedChunkNames.clear();
+    isCatalogSaved = true;
     try {
-      await storage.setMany({
-        ...Object.fromEntries(entries),
-        [catalogKey]: JSON.stringify(catalog),
-      });
+      await storage.setMany(Object.fromEntries(entries));
     } catch (error) {
       names.forEach(name => unsavedChunkNames.add(name));
+      isCatalogSaved = false;
       throw error;
     }
   }
@@ -89,6 +98,7 @@ export async function createRosterCache(storage, orgId) {
         .forEach(removeEntry);
     }
     associates.forEach(putEntry);
+    isCatalogSaved = false;
     catalog = {
       ...rest,
       jobs: isFull ? jobs : mergeRows(catalog.jobs, jobs),
@@ -113,6 +123,6 @@ export async function createRosterCache(storage, orgId) {
     putEntry,
     removeEntry,
     applyRoster,
-    saveChanges,
+    saveChanges: createSerialTask(writeChanges),
   };
 }

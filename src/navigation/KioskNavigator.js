@@ -41,11 +41,12 @@ export function KioskNavigator() {
   const styles = useStyles();
   const {actions} = useKiosk();
   const settings = useSelector(selectCatalog)?.settings;
-  const {screen, associate, visitId, language} = useSelector(selectVisit);
+  const {screen, associate, visitId, language, isIdentifying} =
+    useSelector(selectVisit);
   const {countdownProps, touchProps} = useIdleTimeout(
     getTimeoutSeconds(screen, settings),
     actions.expireVisit,
-    `${visitId} ${screen}`,
+    `${visitId} ${screen} ${isIdentifying}`,
   );
 
   const {changeLanguage} = i18n;

@@ -12,7 +12,11 @@ import {
 const REPEATED_READ_INTERVAL_MS = 2000;
 
 /** The ways in which a visit begins. */
-export function createIdentificationActions(runtime, {dispatch, getState}) {
+export function createIdentificationActions(
+  runtime,
+  {dispatch, getState},
+  punchActions,
+) {
   const {identifier, lockout} = runtime;
   let latestAttempt = null;
   let lastRead = null;
@@ -21,13 +25,18 @@ export function createIdentificationActions(runtime, {dispatch, getState}) {
   const showError = code =>
     dispatch(visitChanged({notice: {code, tone: 'danger'}}));
 
-  /** Ends the previous associate's visit, so that nobody punches as them. */
+  /**
+   * Ends the previous associate's visit, so that nobody punches as them.
+   * Returns whether that discarded an unfinished punch.
+   */
   function leavePreviousVisit() {
-    const {associate, draft} = getVisit();
+    // A punch that waits only for its photo is complete, and is recorded without it.
+    punchActions.completeStep(KIOSK_SCREENS.photo, {photo: null});
+    const {associate, draft, isSaving} = getVisit();
     if (associate) {
       dispatch(visitEnded());
     }
-    return draft !== null;
+    return draft !== null && !isSaving;
   }
 
   function refuseCredential(credential) {

@@ -6,6 +6,7 @@ import {selectVisit, visitChanged, visitEnded} from './visitSlice';
 /** Everything that the kiosk's screens can do, bound to a runtime and a store. */
 export function createVisitActions(runtime, store) {
   const {dispatch, getState} = store;
+  const punchActions = createPunchActions(runtime, store);
   const getVisit = () => selectVisit(getState());
   const changeVisit = changes => dispatch(visitChanged(changes));
   const endVisit = () => dispatch(visitEnded());
@@ -29,7 +30,10 @@ export function createVisitActions(runtime, store) {
 
   /** Ends the visit after the idle timeout, and says so if that discards input. */
   function expireVisit() {
-    const {draft, screen, language} = getVisit();
+    const {draft, screen, language, isSaving} = getVisit();
+    if (isSaving) {
+      return;
+    }
     endVisit();
     if (draft || screen === KIOSK_SCREENS.missedPunch) {
       changeVisit({notice: {code: 'timedOut', tone: 'warning', language}});
@@ -37,8 +41,8 @@ export function createVisitActions(runtime, store) {
   }
 
   return {
-    ...createIdentificationActions(runtime, store),
-    ...createPunchActions(runtime, store),
+    ...punchActions,
+    ...createIdentificationActions(runtime, store, punchActions),
     endVisit,
     expireVisit,
     leaveScreen,

@@ -234,6 +234,15 @@ describe('attestation', () => {
     expect(screen.getByText('Type your answer')).toBeOnTheScreen();
   });
 
+  test('says that the next card discarded the punch', async () => {
+    workplace.addAssociate({displayName: 'Jon Weber', badgeId: '1002'});
+    await openQuestions({});
+
+    await swipeBadge('1002');
+
+    expect(screen.getByText(/previous person's punch/)).toBeOnTheScreen();
+  });
+
   test('records nothing after a timeout, and says so', async () => {
     await openQuestions({});
 
@@ -268,5 +277,28 @@ describe('transfer', () => {
     await pressKeys(['123', '4', '9', '9']);
 
     expect(screen.getAllByRole('radio')).toHaveLength(1);
+  });
+});
+
+describe('a punch that waits for its photo', () => {
+  beforeEach(async () => {
+    workplace.organization.settings.punchPhoto = true;
+    workplace.addAssociate({displayName: 'Jon Weber', badgeId: '1002'});
+    await openActionScreen();
+    await pressControl('Clock in');
+  });
+
+  test('is recorded without it when the camera never starts', async () => {
+    await waitForTime(8000);
+
+    expect(workplace.listPunches()).toMatchObject([{photoMissing: true}]);
+  });
+
+  test('is recorded for its own associate when the next card arrives', async () => {
+    await swipeBadge('1002');
+
+    expect(workplace.listPunches()).toMatchObject([
+      {associateId: associate.id, photoMissing: true},
+    ]);
   });
 });

@@ -67,6 +67,11 @@ export function createWorkplace(settings) {
         getLabel: async () => 'Test tablet',
         getAppVersion: () => '1.0.0',
       },
+      camera: {
+        useCameraAccess: () => ({status: 'granted'}),
+        // Never reports that it is ready.
+        PhotoCamera: () => null,
+      },
       KeepAwake: () => null,
       GestureRoot: FakeGestureRoot,
     },
