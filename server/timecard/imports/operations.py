@@ -11,10 +11,10 @@ from timecard.imports.planning import PlannedRow, StoredAssociate, plan_import
 from timecard.imports.rows import parse_rows
 from timecard.imports.schemas import FieldChange, ImportGroup, ImportResponse, ImportRowResponse
 from timecard.imports.tables import Table
-from timecard.imports.threads import run_in_thread
 from timecard.imports.writing import insert_associates, update_associates
 from timecard.imports.xlsx_reader import read_xlsx_table
 from timecard.live.changes import record_change
+from timecard.threads import run_in_thread
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 MAX_LISTED_ROW_COUNT = 1000
