@@ -15,6 +15,7 @@ from timecard.api.error_handlers import register_error_handlers
 from timecard.api.hooks import register_request_hooks
 from timecard.api.json_request import StrictJsonRequest
 from timecard.api.openapi import print_openapi_document
+from timecard.api.sessions import NoCookieSessionInterface
 from timecard.auth.tokens import jwt_manager
 from timecard.background.celery_app import register_celery
 from timecard.config import Environment, build_flask_config
@@ -30,6 +31,7 @@ def create_app(
 ) -> Flask:
     app = Flask("timecard", static_folder=None)
     app.request_class = StrictJsonRequest
+    app.session_interface = NoCookieSessionInterface()
     app.config.update(build_flask_config(environment or Environment()))
     app.config.update(overrides or {})
 
