@@ -1,5 +1,7 @@
 import {failRequests, stallRequests, test} from './fixtures';
 
+const HOUR_MS = 3_600_000;
+
 test('today', async ({app, page, t, demo, captureScreen}) => {
   await app.signIn(demo);
   await app.getText(t('dashboard.latest.title')).waitFor();
@@ -38,6 +40,33 @@ test('new organization', async ({
   await device.sendPunch(associate, 'out');
   await app.getButton(t('common.retry')).waitFor();
   await captureScreen('today-stale');
+});
+
+test('more to attend to than fits', async ({
+  app,
+  page,
+  t,
+  organization,
+  captureScreen,
+}) => {
+  const associate = await organization.createAssociate();
+  const device = await organization.registerDevice();
+  for (const hours of [30, 29, 28, 27, 26, 25]) {
+    await device.sendPunch(associate, 'in', Date.now() - hours * HOUR_MS);
+  }
+  await page.route('**/dashboard', async route => {
+    const response = await route.fetch();
+    const json = await response.json();
+    const lastSeenAt = new Date(Date.now() - HOUR_MS);
+    json.offlineDevices = [
+      {id: device.deviceId, label: 'Loading dock', lastSeenAt},
+    ];
+    json.counts.offlineDeviceCount = 1;
+    await route.fulfill({response, json});
+  });
+  await app.signIn(organization);
+  await app.getText(t('dashboard.attention.offline')).waitFor();
+  await captureScreen('today-attention');
 });
 
 test('loading', async ({app, page, demo, captureScreen}) => {

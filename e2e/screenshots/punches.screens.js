@@ -130,3 +130,12 @@ test('error', async ({app, page, t, demo, captureScreen}) => {
   await app.getButton(t('common.retry')).waitFor();
   await captureScreen('punches-error');
 });
+
+test('detail error', async ({app, page, t, demo, captureScreen}) => {
+  const [punch] = (await demo.api.get('/punches?limit=1')).items;
+  await failRequests(page, `/punches/${punch.id}`);
+  await openPunches(app, demo);
+  await getRow(page, punch.associate.displayName).click();
+  await app.getButton(t('common.retry')).waitFor();
+  await captureScreen('punch-error');
+});

@@ -25,8 +25,8 @@ export function DashboardScreen() {
   const {formatLongDate, formatTime} = useFormatters();
   const hasTwoColumns = useLayout().width >= TWO_COLUMN_MIN_WIDTH;
   const now = useCurrentTime(MINUTE_MS);
-  const isLive = useIsLive();
   const query = useDashboard();
+  const isLive = useIsLive() && !query.isError;
 
   function renderDashboard(dashboard) {
     if (!dashboard.setup.hasPunch) {

@@ -14,7 +14,7 @@ export function PunchFactsCard({punch}) {
     site: punch.site?.name,
     deviceTime: punch.deviceTime && formatDateTime(punch.deviceTime),
     serverTime: formatDateTime(punch.versions[0].serverTime),
-    reviewedBy: !punch.createdBy && punch.reviewedBy?.email,
+    reviewedBy: punch.reviewedBy?.email,
   };
   return (
     <Card title={t('punches.detail.facts')} hasRows>
