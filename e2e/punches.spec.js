@@ -31,6 +31,11 @@ async function openPunch(app, organization, time) {
   await getRow(app, time).click();
 }
 
+async function openCorrection(app, organization, time) {
+  await openPunch(app, organization, time);
+  await app.getButton('Correct').click();
+}
+
 async function submitWithReason(app, buttonName = 'Save') {
   await app.getInput('Reason').fill('Confirmed by the supervisor');
   await app.getButton(buttonName).click();
@@ -43,8 +48,7 @@ test('corrects a time in the organization’s zone', async ({
   organization,
   shift,
 }) => {
-  await openPunch(app, organization, '4:00 PM');
-  await app.getButton('Correct').click();
+  await openCorrection(app, organization, '4:00 PM');
 
   await app.pickDateTime('Time', '16:30');
   await submitWithReason(app);
@@ -63,8 +67,7 @@ test('keeps the seconds when only the job changes', async ({
   shift,
 }) => {
   await organization.api.post('/jobs', {code: 'PK', name: 'Packing'});
-  await openPunch(app, organization, '8:00 AM');
-  await app.getButton('Correct').click();
+  await openCorrection(app, organization, '8:00 AM');
 
   await app.pickOption('Job', 'Packing');
   await submitWithReason(app);
@@ -78,8 +81,7 @@ test('names the punch that a correction conflicts with', async ({
   app,
   organization,
 }) => {
-  await openPunch(app, organization, '4:00 PM');
-  await app.getButton('Correct').click();
+  await openCorrection(app, organization, '4:00 PM');
 
   await app.getByRole('radio', 'Clock in').click();
   await submitWithReason(app);
@@ -96,8 +98,7 @@ test('refuses to correct a punch that another administrator corrected', async ({
   organization,
   shift,
 }) => {
-  await openPunch(app, organization, '4:00 PM');
-  await app.getButton('Correct').click();
+  await openCorrection(app, organization, '4:00 PM');
   await app.pickDateTime('Time', '16:30');
   await organization.api.post(`/punches/${shift[1].id}/corrections`, {
     reason: 'Left early',
