@@ -54,7 +54,8 @@ export function useTimecardSummary(range, associateId) {
       }),
     enabled: useIsRangeVisible(range),
     refetchInterval: SUMMARY_REFETCH_INTERVAL_MS,
-    refetchOnMount: 'always',
+    // Approval and export depend on it, so each screen loads it afresh.
+    staleTime: 0,
   });
 }
 
