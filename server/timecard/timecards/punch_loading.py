@@ -5,16 +5,19 @@ from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
+from psycopg.pq import Format
 from sqlalchemy import (
     ARRAY,
     BigInteger,
     DateTime,
+    Row,
     Select,
     Text,
     Uuid,
     bindparam,
     case,
     cast,
+    event,
     func,
     literal_column,
     select,
@@ -99,6 +102,20 @@ def load_punches(
         "start": datetime.fromtimestamp(calendar.start_time, UTC),
         "end": datetime.fromtimestamp(calendar.end_time, UTC),
     }
-    for arrays in db.session.connection().execute(SELECT_PUNCHES, parameters).all():
+    for arrays in fetch_binary_rows(parameters):
         # The arrays are null for an associate without punches.
         yield list(map(TimecardPunch._make, zip(*arrays, strict=True))) if arrays[0] else []
+
+
+def fetch_binary_rows(parameters: dict[str, Any]) -> Sequence[Row[*tuple[Any, ...]]]:
+    """Run SELECT_PUNCHES with binary results, which take a third less time than text arrays."""
+
+    def set_binary_format(_connection: object, cursor: Any, *_arguments: object) -> None:
+        cursor.format = Format.BINARY
+
+    connection = db.session.connection()
+    event.listen(connection, "before_cursor_execute", set_binary_format)
+    try:
+        return connection.execute(SELECT_PUNCHES, parameters).all()
+    finally:
+        event.remove(connection, "before_cursor_execute", set_binary_format)
