@@ -50,3 +50,7 @@ export async function openLastWeek(app, organization) {
     .waitFor();
   await app.getButton(app.t('timecards.previousPeriod')).click();
 }
+
+export function getTimecardRow(app, displayName) {
+  return app.page.getByRole('button', {name: displayName});
+}

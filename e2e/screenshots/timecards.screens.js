@@ -1,0 +1,147 @@
+import {
+  getLastWeekTime,
+  getTimecardRow,
+  openLastWeek,
+  seedLastWeek,
+  sendDay,
+} from '../support/timecards';
+import {failRequests, stallRequests, test} from './fixtures';
+
+test('list and detail', async ({app, page, t, demo, captureScreen}) => {
+  await openLastWeek(app, demo);
+  await app.getButton(t('timecards.approval.all')).waitFor();
+  await captureScreen('timecards');
+  await app.getButton(t('timecards.approval.all')).click();
+  await captureScreen('timecards-approve-all');
+  await app.getButton(t('common.cancel')).click();
+  await getTimecardRow(app, 'Amal Haddad').click();
+  await app.getText(t('timecards.days.title')).waitFor();
+  await captureScreen('timecard');
+  await page
+    .getByRole('button', {name: /\d:\d\d.* – .*\d$/})
+    .first()
+    .click();
+  await captureScreen('timecard-day');
+});
+
+test('exceptions', async ({app, t, organization, captureScreen}) => {
+  const {device, jon} = await seedLastWeek(organization);
+  await organization.api.patch('/settings', {overtimeRule: 'california'});
+  await sendDay(device, jon, 2, [
+    ['in', '05:00'],
+    ['out', '22:30'],
+  ]);
+  await sendDay(device, jon, 3, [
+    ['in', '09:00'],
+    ['breakStart', '13:00'],
+    ['out', '17:00'],
+  ]);
+  await device.reportUnsentCount(3);
+  await openLastWeek(app, organization);
+  await app.getText(t('timecards.exceptionCount', {count: 3})).click();
+  await app.getButton(t('timecards.addClockOut')).waitFor();
+  await captureScreen('timecard-exceptions');
+  await app.getButton(t('timecards.approval.action')).click();
+  await captureScreen('timecard-approve-anyway');
+  await app.getButton(t('common.cancel')).click();
+  await app.getButton(t('timecards.export.title')).click();
+  await app.getButton(t('timecards.export.create')).waitFor();
+  await captureScreen('timecard-export-checks');
+});
+
+test('approved and changed', async ({app, t, organization, captureScreen}) => {
+  await seedLastWeek(organization);
+  await openLastWeek(app, organization);
+  await app
+    .getText(t('timecards.approvedProgress', {count: 2, approvedCount: 0}))
+    .waitFor();
+  await getTimecardRow(app, 'Maya Santos').click();
+  await app.getButton(t('timecards.approval.action')).click();
+  await app.getButton(t('timecards.reopening.action')).waitFor();
+  await captureScreen('timecard-approved');
+  const [firstPunch] = await organization.listPunches();
+  await organization.api.post(`/punches/${firstPunch.id}/corrections`, {
+    punchTime: new Date(getLastWeekTime(1, '07:30')).toISOString(),
+    reason: 'Started early',
+  });
+  await app.getButton(t('timecards.approval.again')).waitFor();
+  await captureScreen('timecard-changed');
+});
+
+test('monthly period', async ({app, t, organization, captureScreen}) => {
+  await seedLastWeek(organization);
+  await organization.api.patch('/settings', {payPeriod: 'monthly'});
+  await app.signIn(organization);
+  await app.openTab('Timecards');
+  await getTimecardRow(app, 'Maya Santos').click();
+  await app.getText(t('timecards.days.title')).waitFor();
+  await captureScreen('timecard-monthly');
+});
+
+test('export', async ({app, page, t, organization, captureScreen}) => {
+  await seedLastWeek(organization);
+  await openLastWeek(app, organization);
+  await app.getButton(t('timecards.approval.all')).waitFor();
+  await app.getButton(t('timecards.export.title')).click();
+  let injectedFields = {status: 'running', progressPercent: 42};
+  await page.route('**/exports/*', async route => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      json: {...(await response.json()), ...injectedFields},
+    });
+  });
+  await app.getButton(t('timecards.export.create')).click();
+  await app.getText(t('timecards.export.running', {percent: 42})).waitFor();
+  await captureScreen('timecard-export-progress');
+  injectedFields = {status: 'failed', failureCode: 'export_failed'};
+  await app.getText(t('errors.export_failed')).waitFor();
+  await captureScreen('timecard-export-failed');
+  injectedFields = {};
+  await app.getButton(t('timecards.export.create')).click();
+  await app.getButton(t('timecards.export.share')).waitFor();
+  await captureScreen('timecard-export-ready');
+});
+
+test('empty and pay settings', async ({
+  app,
+  t,
+  organization,
+  captureScreen,
+}) => {
+  await organization.api.patch('/settings', {
+    payPeriod: 'biweekly',
+    overtimeRule: 'california',
+  });
+  await app.signIn(organization);
+  await app.openTab('Timecards');
+  await app.getText(t('timecards.empty.all.title')).waitFor();
+  await captureScreen('timecards-empty');
+  await app.getByRole('tab', t('timecards.filters.exceptions')).click();
+  await app.getText(t('timecards.empty.exceptions.title')).waitFor();
+  await captureScreen('timecards-no-exceptions');
+  await app.getButton(t('timecards.settings.title')).click();
+  await captureScreen('pay-settings');
+});
+
+test('loading', async ({app, page, demo, captureScreen}) => {
+  await stallRequests(page, '/timecards');
+  await openLastWeek(app, demo);
+  await captureScreen('timecards-loading');
+});
+
+test('error', async ({app, page, t, demo, captureScreen}) => {
+  await failRequests(page, '/timecards');
+  await openLastWeek(app, demo);
+  await app.getButton(t('common.retry')).waitFor();
+  await captureScreen('timecards-error');
+});
+
+test('offline', async ({app, page, t, demo, captureScreen}) => {
+  await openLastWeek(app, demo);
+  await app.getButton(t('timecards.approval.all')).click();
+  await page.context().setOffline(true);
+  await app.getButton(t('timecards.approval.confirm')).click();
+  await app.getButton(t('common.retry')).waitFor();
+  await captureScreen('timecards-offline');
+});
