@@ -64,9 +64,7 @@ def write_xlsx(path: Path, columns: Columns, rows: Iterable[Row]) -> None:
 
 def build_xlsx_cell(sheet: Any, value: CellValue) -> Any:
     if isinstance(value, Decimal):
-        cell = WriteOnlyCell(sheet, float(value))
-        cell.number_format = "0.00"
-        return cell
+        return float(value)
     if not isinstance(value, str):
         return value
     text = XML_ILLEGAL_CHARACTERS.sub(" ", value)
