@@ -101,3 +101,20 @@ test('deactivates instead of deleting an associate with punches', async ({
     app.getText('Maya Santos has punches and is now inactive'),
   ).toBeVisible();
 });
+
+test('opens only the punches of the associate', async ({app, organization}) => {
+  const associate = await organization.createAssociate();
+  const coworker = await organization.createAssociate({
+    displayName: 'Jon Weber',
+    badgeId: '1002',
+  });
+  const device = await organization.registerDevice();
+  await device.sendPunch(associate, 'in');
+  await device.sendPunch(coworker, 'in');
+  await openEditor(app, organization, associate);
+
+  await app.getText('Review or correct their times').click();
+
+  await expect(app.getText('Clock in')).toHaveCount(1);
+  await expect(app.getText('Jon Weber')).toBeHidden();
+});

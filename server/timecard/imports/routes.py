@@ -5,6 +5,7 @@ from timecard.api.error_handlers import build_error_response
 from timecard.api.openapi import declare_binary_response, declare_response
 from timecard.auth.guards import admin_required, get_current_org_id
 from timecard.database import db
+from timecard.exports.writers import WRITERS
 from timecard.imports import operations
 from timecard.imports.limits import MAX_FILE_BYTES, FileTooLargeError
 from timecard.imports.schemas import ImportForm, ImportQuery, ImportResponse, ImportTemplateQuery
@@ -13,7 +14,7 @@ from timecard.imports.template import build_template
 blueprint = Blueprint("imports", __name__)
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
-XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+XLSX_MEDIA_TYPE = WRITERS["xlsx"].media_type
 
 
 @blueprint.before_request
