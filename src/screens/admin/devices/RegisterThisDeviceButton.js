@@ -30,6 +30,7 @@ export function RegisterThisDeviceButton({code}) {
   };
   return (
     <Button
+      variant="outline"
       icon="tablet"
       label={t('devices.thisDevice.action')}
       isLoading={mutation.isPending}

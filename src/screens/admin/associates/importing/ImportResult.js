@@ -6,7 +6,7 @@ import {EmptyState} from '@components/feedback/EmptyState';
 import {PagedList} from '@components/layout/PagedList';
 import {SIZES} from '@constants/theme';
 import {ImportRow} from './ImportRow';
-import {OUTCOME_TONES, OutcomeTabs} from './OutcomeTabs';
+import {OutcomeTabs} from './OutcomeTabs';
 
 const OUTCOMES_BY_PRIORITY = ['refused', 'added', 'updated', 'unchanged'];
 
@@ -71,7 +71,7 @@ export function ImportResult({result, isSaved}) {
           title={t('importing.preview.noRows')}
         />
       }
-      renderRow={row => <ImportRow row={row} tone={OUTCOME_TONES[outcome]} />}
+      renderRow={row => <ImportRow row={row} />}
     />
   );
 }

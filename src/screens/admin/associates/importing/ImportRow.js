@@ -25,7 +25,7 @@ function describeChange(t, {field, storedValue, value}) {
 }
 
 /** @param {{row: import('@api/schema').components['schemas']['ImportRowResponse']}} props */
-export function ImportRow({row, tone}) {
+export function ImportRow({row}) {
   const {t} = useTranslation();
   const {rowNumber, displayName, badgeId, changes, refusal} = row;
   const details = refusal
@@ -37,7 +37,11 @@ export function ImportRow({row, tone}) {
       subtitle={badgeId && t('common.badgeNumber', {badgeId})}
       trailing={<Pill label={t('importing.preview.row', {rowNumber})} />}>
       {details.map(detail => (
-        <AppText key={detail} variant="caption" color={tone} numberOfLines={6}>
+        <AppText
+          key={detail}
+          variant="caption"
+          color={refusal ? 'danger' : 'text'}
+          numberOfLines={6}>
           {detail}
         </AppText>
       ))}

@@ -5,7 +5,7 @@ import {Row} from '@components/layout/Row';
 import {RADII, SPACING} from '@constants/theme';
 import {createStyleHook} from '@providers/ThemeProvider';
 
-export const OUTCOME_TONES = {
+const OUTCOME_TONES = {
   added: 'success',
   updated: 'info',
   unchanged: 'neutral',
