@@ -1,50 +1,16 @@
 import {ApiError} from '@api/ApiError';
+import {authenticateRequest} from './authenticateRequest';
 import {createDatabase} from './database';
-import {deviceRoutes} from './routes/devices';
-import {punchRoutes} from './routes/punches';
-import {rosterRoutes} from './routes/roster';
+import {matchRoute} from './openApi';
+import {HANDLERS} from './routes';
+import {parseBody, parseQuery, serializeValue} from './schemas';
 
 /**
- * @typedef {object} FakeRoute
- * @property {string} method
- * @property {string} path With {name} for each path parameter.
- * @property {'admin' | 'device'} [tokenKind]
- * @property {(context: {database, caller, params, query, body, headers}) => [number, any]} handleRequest
+ * Returns the response body, which may have more fields than the route's schema.
+ * The context also has the grant from authenticateRequest.
+ *
+ * @typedef {(context: {database, id, query, body}) => any} Handler
  */
-
-const ROUTES = [...deviceRoutes, ...punchRoutes, ...rosterRoutes];
-
-function matchRoute(method, pathname) {
-  for (const route of ROUTES.filter(candidate => candidate.method === method)) {
-    const pattern = route.path.replace(/\{(\w+)\}/g, '(?<$1>[0-9a-f-]{36})');
-    const match = new RegExp(`^${pattern}$`).exec(pathname);
-    if (match) {
-      return {route, params: match.groups};
-    }
-  }
-  throw new ApiError(501, {
-    code: 'real_server_required',
-    message: `The fake backend does not implement ${method} ${pathname}`,
-  });
-}
-
-function authenticateCaller(database, request, tokenKind) {
-  const token = request.headers.get('Authorization')?.replace('Bearer ', '');
-  const grant = database.tokens.get(token);
-  if (grant?.kind !== tokenKind) {
-    throw new ApiError(401, {
-      code: token ? 'token_invalid' : 'token_missing',
-      message: `The token kind must be ${tokenKind}`,
-    });
-  }
-  if (grant.caller.status === 'retired') {
-    throw new ApiError(401, {
-      code: 'device_retired',
-      message: `Device ${grant.caller.id} has been retired`,
-    });
-  }
-  return grant.caller;
-}
 
 function waitForDelay(delayMs, signal) {
   return new Promise((resolve, reject) => {
@@ -56,32 +22,89 @@ function waitForDelay(delayMs, signal) {
   });
 }
 
-/** The API in memory, as a `fetch` function with switches for delay, offline and refusal. */
-export function createFakeBackend({getTime = Date.now} = {}) {
+/**
+ * The API in memory, as a `fetch` function with switches for delay, offline and refusal.
+ *
+ * @param {object} [options]
+ * @param {(routeName: string) => void} [options.onWrite] Follows each successful write.
+ * @param {(routeName: string) => void} [options.onRealServerRequired]
+ */
+export function createFakeBackend({
+  getTime = Date.now,
+  onWrite,
+  onRealServerRequired,
+} = {}) {
   const database = createDatabase(getTime);
   const switches = {delayMs: 0, isOffline: false, isRefusing: false};
 
+  function buildResponse(status, content, contentType = 'application/json') {
+    return new Response(content, {
+      status,
+      headers: {
+        'Content-Type': contentType,
+        'X-Server-Time': String(getTime()),
+      },
+    });
+  }
+
+  function buildSuccessResponse({statuses, responseSchema}, result) {
+    // The result of a route with several statuses names its own.
+    const status = statuses.length > 1 ? result.status : statuses[0];
+    if (status === 204) {
+      return buildResponse(status, null);
+    }
+    return responseSchema
+      ? buildResponse(
+          status,
+          JSON.stringify(serializeValue(responseSchema, result)),
+        )
+      : buildResponse(status, result, 'image/jpeg');
+  }
+
+  function buildErrorResponse(error) {
+    if (!(error instanceof ApiError)) {
+      // The app reports a rejected fetch as "No connection", which would hide the cause.
+      console.error(error);
+      throw error;
+    }
+    const {status, code, message, fieldErrors, details} = error;
+    return buildResponse(
+      status,
+      JSON.stringify({code, message, fieldErrors, ...details}),
+    );
+  }
+
   async function handleRequest(request) {
     const url = new URL(request.url);
-    if (switches.isRefusing && request.method !== 'GET') {
-      throw new ApiError(422, {
-        code: 'validation_failed',
-        message: `isRefusing is true, so ${request.method} ${url.pathname} is refused`,
+    const {route, id} = matchRoute(request.method, url.pathname);
+    const isWrite = request.method !== 'GET';
+    if (!HANDLERS[route.name]) {
+      onRealServerRequired?.(route.name);
+      throw new ApiError(501, {
+        code: 'real_server_required',
+        message: `${route.name} needs the real server; start it with npm run dev`,
       });
     }
-    const {route, params} = matchRoute(request.method, url.pathname);
-    const isJson = request.headers.get('Content-Type') === 'application/json';
-    const body = await (isJson ? request.json() : request.arrayBuffer());
-    return route.handleRequest({
+    if (switches.isRefusing && isWrite) {
+      throw new ApiError(422, {
+        code: 'validation_failed',
+        message: `isRefusing is true, so ${route.name} is refused`,
+      });
+    }
+    const result = HANDLERS[route.name]({
+      ...(route.securityScheme &&
+        authenticateRequest(database, request, route.securityScheme)),
       database,
-      caller:
-        route.tokenKind &&
-        authenticateCaller(database, request, route.tokenKind),
-      params,
-      query: Object.fromEntries(url.searchParams),
-      headers: request.headers,
-      body,
+      id,
+      query: parseQuery(route.querySchema, url.searchParams),
+      body: route.bodySchema
+        ? parseBody(route.bodySchema, await request.json())
+        : await request.arrayBuffer(),
     });
+    if (isWrite) {
+      onWrite?.(route.name);
+    }
+    return buildSuccessResponse(route, result);
   }
 
   async function fetch(request) {
@@ -91,19 +114,7 @@ export function createFakeBackend({getTime = Date.now} = {}) {
     if (switches.isOffline) {
       throw new TypeError('Network request failed');
     }
-    const [status, body] = await handleRequest(request).catch(error => {
-      if (!(error instanceof ApiError)) {
-        throw error;
-      }
-      return [error.status, {code: error.code, message: error.message}];
-    });
-    return new Response(status === 204 ? null : JSON.stringify(body), {
-      status,
-      headers: {
-        'Content-Type': 'application/json',
-        'X-Server-Time': String(getTime()),
-      },
-    });
+    return handleRequest(request).catch(buildErrorResponse);
   }
 
   return {fetch, switches, database};

@@ -1,6 +1,6 @@
 import uuid from 'react-native-uuid';
-import {ApiError} from '@api/ApiError';
 import {INITIAL_WORK_STATE} from '@kiosk/transitions';
+import {createNotFoundError} from './errors';
 
 const DEFAULT_SETTINGS = {
   name: 'Riverside Logistics',
@@ -22,6 +22,8 @@ const DEFAULT_SETTINGS = {
   overtimeRule: 'weekly',
 };
 const TABLE_NAMES = [
+  'admins',
+  'sessions',
   'sites',
   'devices',
   'associates',
@@ -29,29 +31,53 @@ const TABLE_NAMES = [
   'questions',
   'shifts',
   'punches',
+  'emailRequests',
 ];
+const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+const CODE_LENGTH = 8;
 const CODE_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
 export const generateToken = () => uuid.v4().replaceAll('-', '');
 
+function generateCode() {
+  const pickCharacter = () =>
+    CODE_ALPHABET[Math.floor(Math.random() * CODE_ALPHABET.length)];
+  return Array.from({length: CODE_LENGTH}, pickCharacter).join('');
+}
+
+export function listRows(organization, tableName) {
+  return [...organization[tableName].values()];
+}
+
+export function getRow(organization, tableName, id) {
+  const row = organization[tableName].get(id);
+  if (!row) {
+    throw createNotFoundError(`${tableName} has no row ${id}`);
+  }
+  return row;
+}
+
 /** The fake backend's rows. Each organization has a Map by id for each table. */
 export function createDatabase(getTime) {
   const organizations = new Map();
+  const tokens = new Map();
   const getInstant = () => new Date(getTime()).toISOString();
 
   function insertRow(organization, tableName, fields) {
-    const row = {id: uuid.v4(), updatedAt: getInstant(), ...fields};
+    const row = {
+      id: uuid.v4(),
+      organization,
+      ...fields,
+      updatedAt: getInstant(),
+    };
     organization[tableName].set(row.id, row);
     return row;
   }
 
-  function getRow(organization, tableName, id) {
-    const row = organization[tableName].get(id);
-    if (!row) {
-      const message = `${tableName} has no row ${id}`;
-      throw new ApiError(404, {code: 'not_found', message});
-    }
-    return row;
+  function createToken(securityScheme, grant) {
+    const token = generateToken();
+    tokens.set(token, {...grant, securityScheme});
+    return token;
   }
 
   function createOrganization(settings) {
@@ -72,29 +98,33 @@ export function createDatabase(getTime) {
       active: true,
       deactivatedAt: null,
       qrToken: generateToken(),
+      qrTokenIssuedAt: getInstant(),
+      punches: [],
       ...INITIAL_WORK_STATE,
       ...fields,
     });
 
   const createPendingDevice = (organization, fields) =>
     insertRow(organization, 'devices', {
-      organization,
       siteId: [...organization.sites.keys()][0],
       status: 'pending',
       unsentCount: 0,
-      code: generateToken().slice(0, 8).toUpperCase(),
+      code: generateCode(),
       codeExpiresAt: new Date(getTime() + CODE_LIFETIME_MS).toISOString(),
       ...fields,
     });
 
   return {
-    organizations,
-    /** @type {Map<string, {kind: string, caller: object}>} */
-    tokens: new Map(),
+    tokens,
+    createToken,
+    /** Returns the rows of all organizations. */
+    listAllRows: tableName =>
+      [...organizations.values()].flatMap(organization =>
+        listRows(organization, tableName),
+      ),
     getTime,
     getInstant,
     insertRow,
-    getRow,
     updateRow: (row, changes) =>
       Object.assign(row, changes, {updatedAt: getInstant()}),
     createOrganization,

@@ -1,69 +1,127 @@
 import {ApiError} from '@api/ApiError';
 import {getPunchTime} from '@kiosk/buildPunches';
-import {INITIAL_WORK_STATE, replayPunches} from '@kiosk/transitions';
+import {getRow, listRows} from '../database';
+import {buildPunch, expandPunch, storePunch} from '../punchHistory';
+import {getLocalDateTime, listShifts} from './shifts';
 
-function replayAssociate(database, associate) {
-  // The sort is stable, so equal times keep their arrival order.
-  const punches = associate.punches.sort(
-    (first, second) =>
-      Date.parse(first.punchTime) - Date.parse(second.punchTime),
-  );
-  const {state, rejectReasons} = replayPunches(INITIAL_WORK_STATE, punches);
-  punches.forEach(
-    (punch, index) => (punch.rejectReason = rejectReasons[index]),
-  );
-  database.updateRow(associate, state);
+const CLOCK_TOLERANCE_MS = 5 * 60_000;
+
+function findClockFlag(
+  {deviceTime, clockOffsetMs, lastContactTime},
+  serverTime,
+) {
+  const correctedTime = Date.parse(deviceTime) + clockOffsetMs;
+  const isSkewed =
+    Math.abs(clockOffsetMs) > CLOCK_TOLERANCE_MS ||
+    correctedTime > serverTime + CLOCK_TOLERANCE_MS ||
+    correctedTime < Date.parse(lastContactTime) - CLOCK_TOLERANCE_MS;
+  if (isSkewed) {
+    return 'clock_skew';
+  }
+  return serverTime - correctedTime > CLOCK_TOLERANCE_MS
+    ? 'delayed_sync'
+    : null;
 }
 
-function recordPunch(database, {organization, id: deviceId}, body) {
-  const associate = organization.associates.get(body.associateId);
-  if (!associate) {
-    return {id: body.id, status: 404, stored: false, rejectReason: 'not_found'};
-  }
-  const isNew = !organization.punches.has(body.id);
-  if (isNew) {
-    const serverTime = database.getInstant();
-    const punch = database.insertRow(organization, 'punches', {
-      maxShiftHours: organization.settings.maxShiftHours,
-      ...body,
-      deviceId,
-      serverTime,
-      punchTime: [getPunchTime(body), serverTime].sort()[0],
-    });
-    associate.punches = [...(associate.punches ?? []), punch];
-    replayAssociate(database, associate);
-  }
-  const {rejectReason} = organization.punches.get(body.id);
-  const acceptedStatus = isNew ? 201 : 200;
-  const status = rejectReason ? 409 : acceptedStatus;
-  return {id: body.id, status, stored: true, rejectReason};
+function markFlaggedAnswer({questions}, answer) {
+  const flaggedAnswers = questions.get(answer.questionId)?.flaggedAnswers ?? [];
+  return {
+    ...answer,
+    flagged: answer.flagged || flaggedAnswers.includes(answer.answer),
+  };
 }
 
-function postPunch({database, caller, body}) {
-  const result = recordPunch(database, caller, body);
+/** Returns the job of the shift in progress, or else of the next shift that day. */
+function findScheduledJobId(context, associateId, punchTime) {
+  const localTime = getLocalDateTime(context.organization, punchTime);
+  return listShifts(context, associateId).find(
+    ({date, localEnd}) => date <= localTime && localTime < localEnd,
+  )?.jobId;
+}
+
+function buildDevicePunch(context, {deactivatedAt}, body) {
+  const {database, organization, device} = context;
+  const time = Math.min(Date.parse(getPunchTime(body)), database.getTime());
+  const answers = (body.answers ?? []).map(answer =>
+    markFlaggedAnswer(organization, answer),
+  );
+  const scheduledJobId =
+    body.type === 'in'
+      ? findScheduledJobId(context, body.associateId, time)
+      : null;
+  return buildPunch(context, {
+    ...body,
+    deviceId: device.id,
+    punchTime: new Date(time).toISOString(),
+    jobId: body.jobId ?? scheduledJobId ?? null,
+    answers,
+    isAssociateInactive: time >= Date.parse(deactivatedAt),
+    recordedFlagReasons: [
+      answers.some(answer => answer.flagged) && 'flagged_answer',
+      body.photoMissing && 'photo_missing',
+      body.reportedTime && 'self_reported',
+      findClockFlag(body, database.getTime()),
+    ].filter(Boolean),
+  });
+}
+
+function buildUnstoredResult(id, status, rejectReason) {
+  return {
+    id,
+    status,
+    rejectReason,
+    stored: false,
+    syncState: 'rejected',
+    flagged: false,
+    flagReasons: [],
+  };
+}
+
+function recordPunch(context, body) {
+  const {associates, jobs, punches} = context.organization;
+  const associate = associates.get(body.associateId);
+  const resentPunch = punches.get(body.id);
+  if (!associate || (body.jobId && !jobs.has(body.jobId))) {
+    return buildUnstoredResult(body.id, 404, 'not_found');
+  }
+  if (resentPunch && resentPunch.associateId !== associate.id) {
+    return buildUnstoredResult(body.id, 409, 'punch_id_in_use');
+  }
+  const punch =
+    resentPunch ??
+    storePunch(
+      context,
+      buildDevicePunch(context, associate, {clockOffsetMs: 0, ...body}),
+    );
+  const acceptedStatus = resentPunch ? 200 : 201;
+  return {
+    ...expandPunch(punch),
+    stored: true,
+    status: punch.rejectReason ? 409 : acceptedStatus,
+  };
+}
+
+function postPunch(context) {
+  const result = recordPunch(context, context.body);
   if (result.rejectReason) {
-    const message = `Punch ${body.id} was refused: ${result.rejectReason}`;
+    const message = `Punch ${result.id} was refused: ${result.rejectReason}`;
     throw new ApiError(result.status, {code: result.rejectReason, message});
   }
-  return [result.status, result];
+  return result;
 }
 
-function postPunchBatch({database, caller, body}) {
-  const results = body.punches.map(punch =>
-    recordPunch(database, caller, punch),
-  );
-  return [200, {results}];
+/** Attaches the photo to the punch and its corrections, unless they have one. */
+function storePhoto({organization, id, body}) {
+  const {sequence} = getRow(organization, 'punches', id);
+  listRows(organization, 'punches')
+    .filter(punch => punch.sequence === sequence)
+    .forEach(punch => (punch.photo ??= body));
 }
 
-function putPhoto({database, caller, params, body}) {
-  database.getRow(caller.organization, 'punches', params.punchId).photo ??=
-    body;
-  return [204];
-}
-
-/** @type {import('../createFakeBackend').FakeRoute[]} */
-export const punchRoutes = [
-  {method: 'POST', path: '/punches', handleRequest: postPunch},
-  {method: 'POST', path: '/punches/batch', handleRequest: postPunchBatch},
-  {method: 'PUT', path: '/punches/{punchId}/photo', handleRequest: putPhoto},
-].map(route => ({...route, tokenKind: 'device'}));
+export const punchHandlers = {
+  'POST /punches': postPunch,
+  'POST /punches/batch': context => ({
+    results: context.body.punches.map(body => recordPunch(context, body)),
+  }),
+  'PUT /punches/{punch_id}/photo': storePhoto,
+};

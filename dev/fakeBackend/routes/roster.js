@@ -1,51 +1,40 @@
-import {ApiError} from '@api/ApiError';
 import {hashQrToken} from '@kiosk/createIdentifier';
-import {INITIAL_WORK_STATE} from '@kiosk/transitions';
+import {listRows} from '../database';
+import {createNotFoundError} from '../errors';
 
 const REFRESH_OVERLAP_MS = 60_000;
-const ENTRY_FIELDS = [
-  'id',
-  'displayName',
-  'badgeId',
-  'active',
-  'updatedAt',
-  ...Object.keys(INITIAL_WORK_STATE),
-];
 
 function buildRosterEntry(associate) {
   return {
-    ...Object.fromEntries(ENTRY_FIELDS.map(name => [name, associate[name]])),
+    ...associate,
     qrTokenHash: hashQrToken(associate.qrToken),
     hasEmail: associate.email !== null,
   };
 }
 
-function getRoster({database, caller: {organization, siteId}, query}) {
+function getRoster({database, organization, device, query}) {
   const threshold = Date.parse(query.updatedSince) - REFRESH_OVERLAP_MS;
   const isFull =
     !query.updatedSince || organization.rosterResetTime >= threshold;
   const listChangedRows = tableName =>
-    [...organization[tableName].values()].filter(
+    listRows(organization, tableName).filter(
       row => isFull || Date.parse(row.updatedAt) >= threshold,
     );
-  return [
-    200,
-    {
-      serverTime: database.getInstant(),
-      isFull,
-      siteName: organization.sites.get(siteId).name,
-      settings: organization.settings,
-      jobs: listChangedRows('jobs'),
-      questions: listChangedRows('questions'),
-      associates: listChangedRows('associates')
-        .filter(associate => associate.active || !isFull)
-        .map(buildRosterEntry),
-    },
-  ];
+  return {
+    serverTime: database.getInstant(),
+    isFull,
+    siteName: organization.sites.get(device.siteId).name,
+    settings: organization.settings,
+    jobs: listChangedRows('jobs'),
+    questions: listChangedRows('questions'),
+    associates: listChangedRows('associates')
+      .filter(associate => associate.active || !isFull)
+      .map(buildRosterEntry),
+  };
 }
 
-function identifyAssociate({caller: {organization}, body}) {
-  const associate = [...organization.associates.values()].find(
+function identifyAssociate({organization, body}) {
+  const associate = listRows(organization, 'associates').find(
     ({active, badgeId, qrToken}) =>
       active &&
       (body.badgeId
@@ -53,22 +42,14 @@ function identifyAssociate({caller: {organization}, body}) {
         : hashQrToken(qrToken) === body.qrTokenHash),
   );
   if (!associate) {
-    const message = 'No active associate has this badgeId or qrTokenHash';
-    throw new ApiError(404, {code: 'not_found', message});
+    throw createNotFoundError(
+      'No active associate has this badgeId or qrTokenHash',
+    );
   }
-  return [200, buildRosterEntry(associate)];
+  return buildRosterEntry(associate);
 }
 
-function getSchedule({caller: {organization}, params}) {
-  const items = [...organization.shifts.values()].filter(
-    shift => shift.associateId === params.associateId,
-  );
-  return [200, {items}];
-}
-
-/** @type {import('../createFakeBackend').FakeRoute[]} */
-export const rosterRoutes = [
-  {method: 'GET', path: '/roster', handleRequest: getRoster},
-  {method: 'POST', path: '/identifications', handleRequest: identifyAssociate},
-  {method: 'GET', path: '/schedule/{associateId}', handleRequest: getSchedule},
-].map(route => ({...route, tokenKind: 'device'}));
+export const rosterHandlers = {
+  'GET /roster': getRoster,
+  'POST /identifications': identifyAssociate,
+};
