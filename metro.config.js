@@ -1,6 +1,12 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-const IGNORED_DIRECTORIES = ['build', 'screenshots', 'server', 'test-results'];
+const IGNORED_PATTERNS = [
+  'build',
+  'screenshots',
+  // The fake backend imports the OpenAPI document.
+  'server[/\\\\](?!openapi\\.json$).+',
+  'test-results',
+];
 
 const escapedRoot = __dirname.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
@@ -10,7 +16,7 @@ module.exports = mergeConfig(getDefaultConfig(__dirname), {
   resolver: {
     // The file watcher crashes when a directory that it crawls is deleted.
     blockList: new RegExp(
-      `^${escapedRoot}[/\\\\](${IGNORED_DIRECTORIES.join('|')})([/\\\\]|$)`,
+      `^${escapedRoot}[/\\\\](${IGNORED_PATTERNS.join('|')})([/\\\\]|$)`,
     ),
   },
 });

@@ -9,10 +9,10 @@ const metroConfig = require('../../dev/preview/metro.config');
 const {HOST} = require('../../dev/settings');
 
 /** Returns the preview's production bundle. */
-async function buildPreviewBundle() {
+async function buildPreviewBundle(entry = 'dev/preview/index.js') {
   const {code} = await Metro.runBuild(
     {...metroConfig, reporter: {update() {}}},
-    {entry: 'dev/preview/index.js', platform: 'web', dev: false, minify: false},
+    {entry, platform: 'web', dev: false, minify: false},
   );
   return code;
 }
