@@ -13,7 +13,7 @@ ResultT = TypeVar("ResultT")
 def run_in_thread(
     function: Callable[Parameters, ResultT], *args: Parameters.args, **kwargs: Parameters.kwargs
 ) -> ResultT:
-    """Run CPU-bound work on a native thread, so that the gevent worker serves other requests."""
+    """Run blocking work on a native thread, so that the gevent worker serves other requests."""
     # gevent logs any exception that leaves a thread, so an ApiError is returned instead.
     result = gevent.get_hub().threadpool.apply(wrap_errors(ApiError, function), args, kwargs)
     if isinstance(result, ApiError):

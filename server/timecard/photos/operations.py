@@ -12,16 +12,17 @@ from timecard.photos.images import reencode_photo
 from timecard.punches.models import Punch
 from timecard.reviews.operations import lock_punch
 from timecard.reviews.queries import build_version_condition
+from timecard.threads import run_in_thread
 
 
 def store_photo(org_id: UUID, punch_id: UUID, data: bytes) -> None:
     """Attach the photo to the punch and its corrections, unless the punch has one."""
-    jpeg = reencode_photo(data)
+    jpeg = run_in_thread(reencode_photo, data)
     punch = lock_punch(org_id, punch_id)
     if punch.photo_path:
         return
     photo_path = f"{org_id}/{punch.server_time:%Y-%m-%d}/{punch_id}.jpg"
-    write_file_atomically(resolve_photo_path(photo_path), jpeg)
+    run_in_thread(write_file_atomically, resolve_photo_path(photo_path), jpeg)
     db.session.execute(
         update(Punch).where(build_version_condition(punch)).values(photo_path=photo_path)
     )
