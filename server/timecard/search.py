@@ -3,6 +3,9 @@
 import re
 import unicodedata
 
+from sqlalchemy import ColumnElement, and_, true
+from sqlalchemy.orm import InstrumentedAttribute
+
 COMBINING_MARK_PATTERN = r"[\u0300-\u036f]"
 
 
@@ -13,6 +16,7 @@ def build_sort_name_sql(column_name: str) -> str:
     )
 
 
-def split_search_words(search: str) -> list[str]:
-    """Return the words of search in lower case without accents."""
-    return re.sub(COMBINING_MARK_PATTERN, "", unicodedata.normalize("NFD", search)).lower().split()
+def build_name_condition(sort_name: InstrumentedAttribute[str], search: str) -> ColumnElement[bool]:
+    """Match rows whose sort_name contains each word of search, in any order."""
+    words = re.sub(COMBINING_MARK_PATTERN, "", unicodedata.normalize("NFD", search)).lower().split()
+    return and_(true(), *(sort_name.contains(word, autoescape=True) for word in words))

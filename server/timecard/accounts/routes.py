@@ -19,8 +19,7 @@ from timecard.auth.guards import admin_required, get_current_admin, get_current_
 from timecard.auth.identities import AdminIdentity
 from timecard.auth.models import AdminUser
 from timecard.auth.operations import create_session
-from timecard.auth.rate_limits import RateLimit
-from timecard.auth.routes import LOGIN_EMAIL_LIMIT
+from timecard.auth.rate_limits import LOGIN_EMAIL_LIMIT, RateLimit
 from timecard.auth.schemas import AdminResponse, SessionResponse
 from timecard.database import db
 

@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select, true
+from sqlalchemy import ColumnElement, exists, or_, select, true
 from sqlalchemy.orm import joinedload
 
 from timecard.api.pagination import Page, fetch_page
@@ -9,11 +9,11 @@ from timecard.associates.models import Associate
 from timecard.associates.schemas import AssociateCreate, AssociateQuery, AssociateUpdate
 from timecard.clock import get_current_time
 from timecard.database import assign_attributes, db, get_org_row, translate_constraint_errors
-from timecard.errors import ConflictError
+from timecard.errors import ConflictError, NotFoundError
 from timecard.live.changes import record_change
 from timecard.organizations.operations import reset_roster
 from timecard.punches.models import Punch
-from timecard.search import split_search_words
+from timecard.search import build_name_condition
 
 
 def list_associates(org_id: UUID, query: AssociateQuery) -> Page[Associate]:
@@ -33,9 +33,8 @@ def build_search_condition(search: str | None) -> ColumnElement[bool]:
     """Match each word of search in the name, or all of it as a badge or payroll ID prefix."""
     if not search:
         return true()
-    words = split_search_words(search)
     return or_(
-        and_(true(), *(Associate.sort_name.contains(word, autoescape=True) for word in words)),
+        build_name_condition(Associate.sort_name, search),
         # The C collation folds only ASCII letters, which halves the time of a full scan.
         Associate.badge_id.collate("C").istartswith(search, autoescape=True),
         Associate.payroll_id.collate("C").istartswith(search, autoescape=True),
@@ -44,6 +43,13 @@ def build_search_condition(search: str | None) -> ColumnElement[bool]:
 
 def get_associate(org_id: UUID, associate_id: UUID) -> Associate:
     return get_org_row(Associate, org_id, associate_id)
+
+
+def get_active_associate(org_id: UUID, associate_id: UUID) -> Associate:
+    associate = get_associate(org_id, associate_id)
+    if not associate.active:
+        raise NotFoundError("Active associate", associate_id)
+    return associate
 
 
 def create_associate(org_id: UUID, request: AssociateCreate) -> Associate:

@@ -66,3 +66,7 @@ class RateLimit:
 
     def hash_key(self, subject: object) -> str:
         return sha256(f"{self.name}:{subject}".encode()).hexdigest()
+
+
+# Sign-in counts toward this limit, and a password reset clears it.
+LOGIN_EMAIL_LIMIT = RateLimit("Sign-in per email", 10, timedelta(minutes=15))

@@ -5,7 +5,7 @@ from flask import Blueprint, current_app, request
 from timecard.api.openapi import declare_response
 from timecard.auth import operations
 from timecard.auth.guards import get_current_admin, refresh_token_required
-from timecard.auth.rate_limits import RateLimit
+from timecard.auth.rate_limits import LOGIN_EMAIL_LIMIT, RateLimit
 from timecard.auth.schemas import AccessTokenResponse, LoginRequest, SessionResponse, SignupRequest
 from timecard.auth.tokens import create_token
 from timecard.database import db
@@ -15,7 +15,6 @@ blueprint = Blueprint("auth", __name__, url_prefix="/auth")
 
 SIGNUP_LIMIT = RateLimit("Sign-up per address", 20, timedelta(hours=1))
 LOGIN_ADDRESS_LIMIT = RateLimit("Sign-in per address", 50, timedelta(minutes=15))
-LOGIN_EMAIL_LIMIT = RateLimit("Sign-in per email", 10, timedelta(minutes=15))
 
 
 @blueprint.post("/signup")

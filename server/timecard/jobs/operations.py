@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, or_, select, true
+from sqlalchemy import or_, select
 
 from timecard.api.pagination import Page, fetch_page
 from timecard.database import assign_attributes, db, get_org_row, translate_constraint_errors
@@ -9,16 +9,13 @@ from timecard.errors import ConflictError
 from timecard.jobs.models import Job
 from timecard.jobs.schemas import JobCreate, JobQuery, JobUpdate
 from timecard.live.changes import record_change
-from timecard.search import split_search_words
+from timecard.search import build_name_condition
 
 
 def list_jobs(org_id: UUID, query: JobQuery) -> Page[Job]:
     statement = select(Job).where(Job.org_id == org_id)
     if query.search:
-        words = split_search_words(query.search)
-        matches_name = and_(
-            true(), *(Job.sort_name.contains(word, autoescape=True) for word in words)
-        )
+        matches_name = build_name_condition(Job.sort_name, query.search)
         statement = statement.where(
             or_(matches_name, Job.code.icontains(query.search, autoescape=True))
         )
