@@ -30,6 +30,34 @@ test('list and detail', async ({app, t, organization, captureScreen}) => {
   await captureScreen('device-retired');
 });
 
+/** Makes the API report every tablet as last seen 47 minutes ago. */
+function reportDevicesOffline(page) {
+  const lastSeenAt = new Date(Date.now() - 47 * 60_000).toISOString();
+  const overrides = {isOnline: false, lastSeenAt};
+  return page.route(
+    url => url.pathname.startsWith('/devices'),
+    async route => {
+      const response = await route.fetch();
+      const json = JSON.parse(
+        await response.text(),
+        (key, value) => overrides[key] ?? value,
+      );
+      await route.fulfill({response, json});
+    },
+  );
+}
+
+test('offline', async ({app, page, t, demo, captureScreen}) => {
+  await reportDevicesOffline(page);
+  await openDevices(app, demo);
+  const offlinePill = app.getText(t('devices.states.offline')).first();
+  await offlinePill.waitFor();
+  await captureScreen('devices-offline-tablet');
+  await offlinePill.click();
+  await app.getText(t('devices.detail.states.offline')).waitFor();
+  await captureScreen('device-offline');
+});
+
 test('registration', async ({app, t, organization, captureScreen}) => {
   await organization.api.post('/sites', {name: 'North dock'});
   await openDevices(app, organization);
