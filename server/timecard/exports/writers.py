@@ -6,12 +6,9 @@ from collections.abc import Callable, Iterable, Sequence
 from datetime import date
 from decimal import Decimal
 from pathlib import Path
-from typing import Any, NamedTuple
+from typing import NamedTuple
 
-from openpyxl import Workbook
-from openpyxl.cell import WriteOnlyCell
-from openpyxl.styles import Font
-from openpyxl.utils import get_column_letter
+from xlsxwriter import Workbook
 
 from timecard.exports.models import FileFormat
 
@@ -44,36 +41,22 @@ def escape_formula(value: CellValue) -> CellValue:
 
 
 def write_xlsx(path: Path, columns: Columns, rows: Iterable[Row]) -> None:
-    workbook = Workbook(write_only=True)
-    sheet = workbook.create_sheet("Timecards")
-    sheet.freeze_panes = "A2"
-    header_cells = [WriteOnlyCell(sheet, header) for header in columns]
-    for number, (cell, width) in enumerate(zip(header_cells, columns.values(), strict=True), 1):
-        cell.font = Font(name="Calibri", size=11, bold=True)
-        sheet.column_dimensions[get_column_letter(number)].width = width
-    sheet.append(header_cells)
-    try:
-        for row_number, row in enumerate(rows, 2):
-            if row_number > MAX_XLSX_ROW_COUNT:
+    options = {"constant_memory": True, "default_date_format": "yyyy-mm-dd", "tmpdir": path.parent}
+    with Workbook(path, options) as workbook:
+        sheet = workbook.add_worksheet("Timecards")
+        sheet.freeze_panes(1, 0)
+        for column_index, width in enumerate(columns.values()):
+            sheet.set_column(column_index, column_index, width)
+        sheet.write_row(0, 0, list(columns), workbook.add_format({"bold": True}))
+        for row_index, row in enumerate(rows, 1):
+            if row_index >= MAX_XLSX_ROW_COUNT:
                 raise RowLimitError(f"An XLSX sheet holds at most {MAX_XLSX_ROW_COUNT} rows")
-            sheet.append([build_xlsx_cell(sheet, value) for value in row])
-    finally:
-        # Only saving removes the temporary file in which openpyxl collects the rows.
-        workbook.save(path)
-
-
-def build_xlsx_cell(sheet: Any, value: CellValue) -> Any:
-    if isinstance(value, Decimal):
-        return float(value)
-    if not isinstance(value, str):
-        return value
-    text = XML_ILLEGAL_CHARACTERS.sub(" ", value)
-    if text.startswith(("=", "#")):
-        # openpyxl would store these as a formula or as an error value such as #N/A.
-        cell = WriteOnlyCell(sheet, text)
-        cell.data_type = "s"
-        return cell
-    return text or None
+            for column_index, value in enumerate(row):
+                if not isinstance(value, str):
+                    sheet.write(row_index, column_index, value)
+                elif text := XML_ILLEGAL_CHARACTERS.sub(" ", value):
+                    # write() would store text such as "=1+1" as a formula.
+                    sheet.write_string(row_index, column_index, text)
 
 
 class FileWriter(NamedTuple):
