@@ -11,6 +11,7 @@ from timecard.associates.models import Associate
 from timecard.database import db, execute_core
 from timecard.punches.models import IS_ACCEPTED, IS_EFFECTIVE, Punch
 from timecard.punches.replay import Outcome, WorkState, replay_punches
+from timecard.punches.review_expiry import expire_clock_out_reviews
 from timecard.punches.types import FlagReason
 
 
@@ -76,6 +77,7 @@ def replay_history(associate_id: UUID, changed_time: datetime) -> list[Punch]:
     state, outcomes = replay_punches(WorkState(), punches)
     for punch in punches:
         store_outcome(punch, outcomes[punch.id])
+    expire_clock_out_reviews(punches, changed_time)
     db.session.execute(
         update(Associate).where(Associate.id == associate_id).values(state._asdict())
     )
@@ -84,10 +86,10 @@ def replay_history(associate_id: UUID, changed_time: datetime) -> list[Punch]:
 
 def store_outcome(punch: Punch, outcome: Outcome) -> None:
     flag_reasons = merge_flag_reasons(punch.flag_reasons, outcome)
-    is_newly_rejected = outcome.reject_reason is not None and punch.reject_reason is None
-    if is_newly_rejected or len(flag_reasons) > len(punch.flag_reasons):
+    has_acceptance_changed = bool(outcome.reject_reason) != bool(punch.reject_reason)
+    if has_acceptance_changed or len(flag_reasons) > len(punch.flag_reasons):
         # The earlier review did not cover this result.
-        punch.reviewed_at = punch.reviewed_by_id = None
+        punch.clear_review()
     punch.reject_reason = outcome.reject_reason
     punch.flag_reasons = flag_reasons
 

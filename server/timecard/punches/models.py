@@ -107,6 +107,9 @@ class Punch(OrgScopedModel):
     def sync_state(self) -> Literal["sent", "rejected"]:
         return "rejected" if self.reject_reason else "sent"
 
+    def clear_review(self) -> None:
+        self.reviewed_at = self.reviewed_by_id = None
+
 
 # Punches that take part in the replay, and the subset that counts toward hours.
 IS_EFFECTIVE = ~Punch.superseded & ~Punch.voided
