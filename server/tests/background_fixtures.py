@@ -7,6 +7,7 @@ from email import message_from_bytes, policy
 
 import pytest
 from aiosmtpd.controller import Controller
+from kombu.exceptions import OperationalError
 
 
 class RecordingHandler:
@@ -90,3 +91,13 @@ def server_variables(environment):
         "SECRET_KEY": environment.secret_key,
         "PHOTO_DIRECTORY": str(environment.photo_directory),
     }
+
+
+@pytest.fixture
+def broker_outage(celery, monkeypatch):
+    """Makes each attempt to enqueue a task fail."""
+
+    def refuse_task(*args, **kwargs):
+        raise OperationalError("Connection refused")
+
+    monkeypatch.setattr(celery, "send_task", refuse_task)

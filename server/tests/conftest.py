@@ -7,6 +7,7 @@ from flask_migrate import upgrade
 from sqlalchemy import create_engine, delete, text
 
 from tests.background_fixtures import (  # noqa: F401
+    broker_outage,
     celery,
     change_publisher,
     run_queued_tasks,

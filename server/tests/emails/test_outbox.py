@@ -1,10 +1,21 @@
+import pytest
 import time_machine
-from kombu.exceptions import OperationalError
+from sqlalchemy import delete
 
 from tests.factories import run_concurrently
 from timecard.clock import get_current_time
+from timecard.database import db
+from timecard.emails.models import EmailRequest
 from timecard.emails.operations import STALE_REQUEST_AGE
 from timecard.emails.tasks import retry_stale_email_requests, send_email_request
+
+
+@pytest.fixture(autouse=True)
+def empty_outbox(app):
+    """The retry task covers all organizations, so earlier tests' requests would fill its batch."""
+    with app.app_context():
+        db.session.execute(delete(EmailRequest))
+        db.session.commit()
 
 
 def run_retry_task_later():
@@ -24,12 +35,7 @@ def test_request_is_sent_after_the_broker_loses_its_task(
     assert get_status(email_request) == "sent"
 
 
-def test_request_is_accepted_while_the_broker_is_down(request_email, monkeypatch):
-    def refuse_task(*args, **kwargs):
-        raise OperationalError("Connection refused")
-
-    monkeypatch.setattr(send_email_request, "apply_async", refuse_task)
-
+def test_request_is_accepted_while_the_broker_is_down(request_email, broker_outage):
     assert request_email()["status"] == "queued"
 
 

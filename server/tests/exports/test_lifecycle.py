@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import date
 
 import pytest
@@ -6,7 +7,7 @@ from sqlalchemy import func, select, update
 from tests.factories import get_past_time, insert_row, post_created
 from tests.timecards.builders import WEEK
 from timecard.database import db
-from timecard.exports import generation, writers
+from timecard.exports import generation, routes, writers
 from timecard.exports.models import Export, ExportChunk
 from timecard.exports.operations import MAX_ATTEMPT_COUNT
 from timecard.exports.tasks import purge_expired_exports, requeue_exports, run_export
@@ -49,6 +50,19 @@ def test_queued_export_has_no_file(tenant):
     response = tenant.client.get(f"/exports/{request_export(tenant)}/file")
 
     assert (response.status_code, response.json["code"]) == (409, "export_not_ready")
+
+
+def test_export_is_accepted_while_the_broker_is_down(tenant, broker_outage):
+    assert get_export(tenant, request_export(tenant))["status"] == "queued"
+
+
+def test_exports_are_rate_limited(tenant, monkeypatch):
+    monkeypatch.setattr(routes, "EXPORT_LIMIT", replace(routes.EXPORT_LIMIT, max_attempt_count=1))
+    request_export(tenant)
+
+    response = tenant.client.post("/exports", json={**WEEK, "report": "totals", "format": "csv"})
+
+    assert response.status_code == 429
 
 
 def test_finished_export_reports_its_progress_and_size(tenant, ready_export_id):

@@ -137,7 +137,7 @@ def test_csv_escapes_a_name_that_looks_like_a_formula(tenant, read_csv_export, n
     assert read_csv_export()[0]["Name"] == f"'{name}"
 
 
-@pytest.mark.parametrize("name", ["=1+1", "#N/A", "<b>Ann</b>", "Muñoz, José"])
+@pytest.mark.parametrize("name", ["=1+1", "#N/A", "<b>Ann</b>", "<r>A & B</r>", "Muñoz, José"])
 def test_xlsx_stores_a_name_as_text(tenant, read_xlsx_export, name):
     create_associate(tenant, displayName=name)
 

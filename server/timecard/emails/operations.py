@@ -6,8 +6,9 @@ from uuid import UUID
 from sqlalchemy import select
 
 from timecard.associates.models import Associate
+from timecard.associates.operations import get_active_associate
 from timecard.clock import get_current_time
-from timecard.database import db, get_org_row, translate_constraint_errors
+from timecard.database import db, translate_constraint_errors
 from timecard.emails.models import EmailKind, EmailRequest
 from timecard.emails.qr_code_mail import send_qr_code_mail
 from timecard.emails.schedule_mail import get_schedule_range, send_schedule_mail
@@ -30,9 +31,7 @@ def get_recipient(
     if kind == "qrCode":
         associate = get_qr_associate(organization.id, associate_id)
     else:
-        associate = get_org_row(Associate, organization.id, associate_id)
-        if not associate.active:
-            raise NotFoundError("Active associate", associate_id)
+        associate = get_active_associate(organization.id, associate_id)
         if not organization.schedule_email_enabled:
             message = "scheduleEmailEnabled is false for this organization"
             raise ConflictError("email_disabled", message)

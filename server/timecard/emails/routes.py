@@ -6,11 +6,12 @@ from flask import Blueprint
 from timecard.api.openapi import declare_response
 from timecard.auth.guards import device_required, get_current_device, get_current_org_id
 from timecard.auth.rate_limits import RateLimit
+from timecard.background.outbox import enqueue_outbox_task
 from timecard.database import db, get_org_row
 from timecard.emails import operations
 from timecard.emails.models import EmailRequest
 from timecard.emails.schemas import EmailRequestCreate, EmailRequestResponse
-from timecard.emails.tasks import enqueue_email_request
+from timecard.emails.tasks import send_email_request
 
 blueprint = Blueprint("emails", __name__)
 
@@ -28,7 +29,7 @@ def post_email_request(json: EmailRequestCreate) -> EmailRequest:
     ASSOCIATE_EMAIL_LIMIT.count_attempt((device.org_id, json.associate_id))
     email_request = operations.create_email_request(device.org_id, json)
     db.session.commit()
-    enqueue_email_request(email_request.id)
+    enqueue_outbox_task(send_email_request, email_request.id)
     return email_request
 
 

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from celery import shared_task
 
+from timecard.background.outbox import enqueue_outbox_task
 from timecard.background.schedule import periodic_task
 from timecard.database import db
 from timecard.exports import operations
@@ -10,8 +11,8 @@ from timecard.exports.generation import generate_export
 
 
 @shared_task
-def run_export(export_id: str) -> None:
-    generate_export(UUID(export_id))
+def run_export(export_id: UUID) -> None:
+    generate_export(export_id)
 
 
 @periodic_task(timedelta(minutes=1))
@@ -21,7 +22,7 @@ def requeue_exports() -> None:
     export_ids = operations.list_claimable_export_ids()
     db.session.commit()
     for export_id in export_ids:
-        run_export.delay(str(export_id))
+        enqueue_outbox_task(run_export, export_id)
 
 
 @periodic_task(timedelta(minutes=10))
