@@ -4,11 +4,16 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
-revision = "e62d83f6f170"
+revision = "a9ab39ce8d08"
 down_revision = None
 
 
 def upgrade() -> None:
+    create_application_tables()
+    create_broker_tables()
+
+
+def create_application_tables() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
     op.create_table(
         "organizations",
@@ -94,6 +99,15 @@ def upgrade() -> None:
         sa.Column("type", sa.Text(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "sort_name",
+            sa.Text(),
+            sa.Computed(
+                r"lower(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.CheckConstraint("type IN ('job', 'costCenter')", name=op.f("ck_jobs_type")),
         sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_jobs_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_jobs")),
@@ -436,3 +450,160 @@ def upgrade() -> None:
         CREATE TRIGGER refuse_punch_deletion BEFORE DELETE OR TRUNCATE ON punches
         FOR EACH STATEMENT EXECUTE FUNCTION refuse_punch_deletion()
     """)
+    op.create_table(
+        "password_reset_codes",
+        sa.Column("admin_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["admin_id"], ["admin_users.id"], name=op.f("fk_password_reset_codes_admin_id")
+        ),
+        sa.PrimaryKeyConstraint("admin_id", name=op.f("pk_password_reset_codes")),
+    )
+    op.create_table(
+        "exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("report", sa.Text(), nullable=False),
+        sa.Column("format", sa.Text(), nullable=False),
+        sa.Column("range_start", sa.Date(), nullable=False),
+        sa.Column("range_end", sa.Date(), nullable=False),
+        sa.Column("associate_id", sa.Uuid(), nullable=True),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("failure_code", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("progress_percent", sa.Integer(), nullable=False),
+        sa.Column("byte_count", sa.BigInteger(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("format IN ('csv', 'xlsx')", name=op.f("ck_exports_format")),
+        sa.CheckConstraint(
+            "report IN ('totals', 'daily', 'punches')", name=op.f("ck_exports_report")
+        ),
+        sa.CheckConstraint(
+            "status IN ('queued', 'running', 'ready', 'failed')", name=op.f("ck_exports_status")
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "associate_id"],
+            ["associates.org_id", "associates.id"],
+            name=op.f("fk_exports_org_id_associate_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_exports_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_exports")),
+    )
+    op.create_index(op.f("ix_exports_expires_at"), "exports", ["expires_at"], unique=False)
+    op.create_table(
+        "timecard_approvals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("associate_id", sa.Uuid(), nullable=False),
+        sa.Column("range_start", sa.Date(), nullable=False),
+        sa.Column("range_end", sa.Date(), nullable=False),
+        sa.Column("regular_seconds", sa.Integer(), nullable=False),
+        sa.Column("overtime_seconds", sa.Integer(), nullable=False),
+        sa.Column("double_time_seconds", sa.Integer(), nullable=False),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("approved_by_id", sa.Uuid(), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_by_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("range_start <= range_end", name=op.f("ck_timecard_approvals_range")),
+        sa.ForeignKeyConstraint(
+            ["approved_by_id"],
+            ["admin_users.id"],
+            name=op.f("fk_timecard_approvals_approved_by_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "associate_id"],
+            ["associates.org_id", "associates.id"],
+            name=op.f("fk_timecard_approvals_org_id_associate_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_timecard_approvals_org_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["revoked_by_id"], ["admin_users.id"], name=op.f("fk_timecard_approvals_revoked_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_timecard_approvals")),
+    )
+    op.create_index(
+        "uq_timecard_approvals_current",
+        "timecard_approvals",
+        ["associate_id", "range_start", "range_end"],
+        unique=True,
+        postgresql_where=sa.text("revoked_at IS NULL"),
+    )
+    op.create_table(
+        "export_chunks",
+        sa.Column("export_id", sa.Uuid(), nullable=False),
+        sa.Column("byte_offset", sa.BigInteger(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["export_id"],
+            ["exports.id"],
+            name=op.f("fk_export_chunks_export_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("export_id", "byte_offset", name=op.f("pk_export_chunks")),
+    )
+    op.create_table(
+        "email_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("associate_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("range_start", sa.Date(), nullable=True),
+        sa.Column("range_end", sa.Date(), nullable=True),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("kind IN ('schedule', 'qrCode')", name=op.f("ck_email_requests_kind")),
+        sa.CheckConstraint("language IN ('en', 'es')", name=op.f("ck_email_requests_language")),
+        sa.CheckConstraint(
+            "status IN ('queued', 'sent', 'failed')", name=op.f("ck_email_requests_status")
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id", "associate_id"],
+            ["associates.org_id", "associates.id"],
+            name=op.f("fk_email_requests_org_id_associate_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_email_requests_org_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_requests")),
+    )
+    op.create_index(
+        op.f("ix_email_requests_associate_id"), "email_requests", ["associate_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_email_requests_created_at"),
+        "email_requests",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'queued'"),
+    )
+
+
+def create_broker_tables() -> None:
+    """kombu would create these on first use, but processes that start together would race."""
+    op.execute("CREATE SEQUENCE queue_id_sequence")
+    # The sequence can wrap around, because consumed messages are purged.
+    op.execute("CREATE SEQUENCE message_id_sequence AS integer CYCLE")
+    op.create_table(
+        "kombu_queue",
+        sa.Column("id", sa.Integer(), primary_key=True, autoincrement=False),
+        sa.Column("name", sa.String(200), unique=True),
+    )
+    op.create_table(
+        "kombu_message",
+        sa.Column("id", sa.Integer(), primary_key=True, autoincrement=False),
+        sa.Column("visible", sa.Boolean(), index=True),
+        sa.Column("timestamp", sa.DateTime()),
+        sa.Column("payload", sa.Text(), nullable=False),
+        sa.Column("version", sa.SmallInteger(), nullable=False),
+        sa.Column("queue_id", sa.Integer(), sa.ForeignKey("kombu_queue.id")),
+    )
+    op.execute("INSERT INTO kombu_queue VALUES (nextval('queue_id_sequence'), 'celery')")
