@@ -71,7 +71,8 @@ export function useQrToken(associateId) {
       const body = {associateId};
       const data = await sendDeviceRequest('POST', '/qr/regenerate', {body});
       identifier.replaceQrToken(associateId, data.qrToken);
-      queryClient.setQueryData(queryKey, data);
+      // After the visit there is no query, and a new one would keep the token.
+      queryClient.setQueryData(queryKey, previous => previous && data);
     },
     // If only the response was lost, the code on screen is no longer valid.
     onError() {

@@ -26,6 +26,10 @@ export async function createLocalStates(storage, orgId) {
    */
   function prepareLocalState(entry, state) {
     const key = keyPrefix + entry.id;
+    if (valuesByKey.has(key)) {
+      // dropDeliveredStates skips a replaced value, so it cannot delete the key during the write.
+      valuesByKey.set(key, {...valuesByKey.get(key)});
+    }
     const value = {
       state: Object.fromEntries(STATE_FIELDS.map(name => [name, state[name]])),
       // A new punch follows every punch known so far, even if the clock was set back.

@@ -121,7 +121,6 @@ export async function createRosterCache(storage, orgId) {
         ? entriesByBadge.get(badgeId.toUpperCase())
         : entriesByQrHash.get(qrTokenHash),
     putEntry,
-    removeEntry,
     applyRoster,
     saveChanges: createSerialTask(writeChanges),
   };

@@ -34,21 +34,29 @@ export function parseReaderInput({rawText, method}) {
 /**
  * Splits the text of an uncontrolled TextInput into reads. The input's clear()
  * is dropped if the next read has already begun, so the buffer remembers the
- * prefix that it has consumed.
+ * prefix that it has consumed. Each `time` is the native event's timeStamp,
+ * because a busy JavaScript thread delivers keystrokes late.
  */
-export function createReaderBuffer(getTime = Date.now) {
+export function createReaderBuffer() {
   let consumedText = '';
   let currentText = '';
   let firstKeyTime = null;
   let lastKeyTime = null;
 
-  /** Takes the input's whole text, and returns the part not yet consumed. */
-  function updateText(text) {
-    const time = getTime();
+  function consumeText() {
+    consumedText = currentText;
+    firstKeyTime = null;
+  }
+
+  function discardStaleText(time) {
     if (firstKeyTime !== null && time - lastKeyTime > KEYSTROKE_TIMEOUT_MS) {
-      consumedText = currentText;
-      firstKeyTime = null;
+      consumeText();
     }
+  }
+
+  /** Takes the input's whole text, and returns the part not yet consumed. */
+  function updateText(text, time) {
+    discardStaleText(time);
     if (text.length <= consumedText.length || !text.startsWith(consumedText)) {
       consumedText = '';
     }
@@ -59,15 +67,15 @@ export function createReaderBuffer(getTime = Date.now) {
   }
 
   /** Takes the input's whole text when Enter arrives, and returns the read. */
-  function submitText(text) {
+  function submitText(text, time) {
+    discardStaleText(time);
     if (text !== currentText && text !== '') {
-      updateText(text);
+      updateText(text, time);
     }
     const rawText = text.slice(consumedText.length);
-    const durationMs = getTime() - (firstKeyTime ?? getTime());
+    const durationMs = time - (firstKeyTime ?? time);
     const isBurst = durationMs <= rawText.length * MAX_READER_INTERVAL_MS;
-    consumedText = currentText;
-    firstKeyTime = null;
+    consumeText();
     return {rawText, method: isBurst ? 'hid' : 'badge'};
   }
 

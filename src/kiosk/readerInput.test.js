@@ -4,17 +4,17 @@ import {createReaderBuffer, parseReaderInput} from './readerInput';
 function createInput({isClearDropped = false} = {}) {
   let time = 0;
   let text = '';
-  const buffer = createReaderBuffer(() => time);
+  const buffer = createReaderBuffer();
   return {
     typeText(characters, intervalMs = 10) {
       for (const character of characters) {
         time += intervalMs;
         text += character;
-        buffer.updateText(text);
+        buffer.updateText(text, time);
       }
     },
     pressEnter() {
-      const read = buffer.submitText(text);
+      const read = buffer.submitText(text, time);
       text = isClearDropped ? text : '';
       return read;
     },
@@ -85,6 +85,14 @@ describe('createReaderBuffer', () => {
       expect(readCards(createInput({isClearDropped}), ...cards)).toEqual(cards);
     },
   );
+
+  test('discards a partial read that a late Enter ends', () => {
+    const input = createInput();
+    input.typeText('100');
+    input.advanceTime(60_000);
+
+    expect(input.pressEnter().rawText).toBe('');
+  });
 
   test('discards a stray key from before the read', () => {
     const input = createInput();

@@ -62,6 +62,8 @@ export function VisitNavigator() {
 
   return (
     <TapGuard
+      // A double tap on the keypad's Continue key would land on a punch.
+      isGuardedAtMount={visit.method === 'badge'}
       changeKey={`${status} ${isClockOutForgotten} ${GUARDED_SCREENS.includes(screen) && screen}`}>
       <ScreenComponent
         visit={visit}

@@ -1,15 +1,11 @@
 import {KIOSK_SCREENS} from '@constants/routes';
 import {hashQrToken} from '@kiosk/createIdentifier';
-import {parseReaderInput} from '@kiosk/readerInput';
-import {selectCatalog} from './kioskSlice';
 import {
   selectVisit,
   visitChanged,
   visitEnded,
   visitStarted,
 } from './visitSlice';
-
-const REPEATED_READ_INTERVAL_MS = 2000;
 
 /** The ways in which a visit begins. */
 export function createIdentificationActions(
@@ -19,7 +15,6 @@ export function createIdentificationActions(
 ) {
   const {identifier, lockout} = runtime;
   let latestAttempt = null;
-  let lastRead = null;
 
   const getVisit = () => selectVisit(getState());
   const showError = code =>
@@ -45,6 +40,24 @@ export function createIdentificationActions(
     showError(credential.badgeId ? 'unknownBadge' : 'unknownQrCode');
   }
 
+  /** Input that was entered for the previous status would be the wrong punch. */
+  function updateAssociate(current) {
+    const {associate, draft, screen} = getVisit();
+    dispatch(visitChanged({associate: current}));
+    if (
+      current.status !== associate.status &&
+      (draft || screen === KIOSK_SCREENS.missedPunch)
+    ) {
+      dispatch(
+        visitChanged({
+          screen: KIOSK_SCREENS.action,
+          draft: null,
+          notice: {code: 'statusChanged', tone: 'warning'},
+        }),
+      );
+    }
+  }
+
   /** Corrects a visit that began from the cache, if the server knows better. */
   async function verifyVisit(credential, method) {
     const {visitId, associate} = getVisit();
@@ -56,11 +69,11 @@ export function createIdentificationActions(
       return;
     }
     if (current?.id === associate.id) {
-      dispatch(visitChanged({associate: current}));
+      updateAssociate(current);
     } else if (current) {
       dispatch(visitStarted({associate: current, method}));
     } else {
-      leavePreviousVisit();
+      dispatch(visitEnded());
       refuseCredential(credential);
       runtime.synchronize();
     }
@@ -98,38 +111,12 @@ export function createIdentificationActions(
     }
   }
 
-  function isRepeatedRead(badgeId) {
-    const time = Date.now();
-    const {associate, screen} = getVisit();
-    const isRepeated =
-      (lastRead?.badgeId === badgeId &&
-        Math.abs(time - lastRead.time) < REPEATED_READ_INTERVAL_MS) ||
-      (associate?.badgeId.toUpperCase() === badgeId &&
-        screen !== KIOSK_SCREENS.confirmation);
-    lastRead = isRepeated ? lastRead : {badgeId, time};
-    return isRepeated;
-  }
-
-  /** @param {{rawText: string, method: 'hid' | 'badge'}} read */
-  function submitReaderInput(read) {
-    const {allowHid, allowBadge} = selectCatalog(getState()).settings;
-    const {outcome, badgeId} = parseReaderInput(read);
-    if (
-      outcome === 'ignored' ||
-      !(read.method === 'hid' ? allowHid : allowBadge)
-    ) {
-      return;
-    }
-    if (outcome === 'unreadable') {
+  return {
+    identifyAssociate,
+    refuseUnreadableCard() {
       leavePreviousVisit();
       showError('unreadableCard');
-    } else if (!isRepeatedRead(badgeId.toUpperCase())) {
-      identifyAssociate({badgeId}, read.method);
-    }
-  }
-
-  return {
-    submitReaderInput,
+    },
     submitBadge: badgeId => identifyAssociate({badgeId}, 'badge'),
     submitQrCode(text) {
       // The scanner reports the same code in every frame.

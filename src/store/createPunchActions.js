@@ -29,7 +29,10 @@ export function createPunchActions(runtime, {dispatch, getState}) {
       };
     } catch {
       changes = {screen: KIOSK_SCREENS.action};
-      dispatch(visitChanged({notice: {code: 'saveFailed', tone: 'danger'}}));
+      // The next associate must not read the failure as their own.
+      const currentId = getVisit().associate?.id ?? associate.id;
+      const code = currentId === associate.id ? 'saveFailed' : 'interrupted';
+      dispatch(visitChanged({notice: {code, tone: 'danger'}}));
     }
     if (getVisit().visitId === visitId) {
       dispatch(visitChanged({...changes, draft: null, isSaving: false}));

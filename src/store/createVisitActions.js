@@ -1,12 +1,18 @@
 import {KIOSK_SCREENS} from '@constants/routes';
 import {createIdentificationActions} from './createIdentificationActions';
 import {createPunchActions} from './createPunchActions';
+import {createReaderActions} from './createReaderActions';
 import {selectVisit, visitChanged, visitEnded} from './visitSlice';
 
 /** Everything that the kiosk's screens can do, bound to a runtime and a store. */
 export function createVisitActions(runtime, store) {
   const {dispatch, getState} = store;
   const punchActions = createPunchActions(runtime, store);
+  const identificationActions = createIdentificationActions(
+    runtime,
+    store,
+    punchActions,
+  );
   const getVisit = () => selectVisit(getState());
   const changeVisit = changes => dispatch(visitChanged(changes));
   const endVisit = () => dispatch(visitEnded());
@@ -42,7 +48,8 @@ export function createVisitActions(runtime, store) {
 
   return {
     ...punchActions,
-    ...createIdentificationActions(runtime, store, punchActions),
+    ...identificationActions,
+    ...createReaderActions(store, identificationActions),
     endVisit,
     expireVisit,
     leaveScreen,

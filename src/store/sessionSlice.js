@@ -1,5 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {ApiError} from '@api/ApiError';
+import {KIOSK_SCREENS} from '@constants/routes';
+import {selectVisit, visitEnded} from './visitSlice';
 
 const SECRET_NAME = 'session';
 
@@ -95,5 +97,11 @@ export const unlockKiosk =
         message: `admin.orgId must be ${orgId}, got ${session.admin.orgId}`,
       });
     }
+    // After a cancellation, the person at the tablet may be an associate.
+    if (selectVisit(getState()).screen !== KIOSK_SCREENS.adminUnlock) {
+      dispatch(revokeSession(session));
+      return;
+    }
     dispatch(sessionStarted(session));
+    dispatch(visitEnded());
   };

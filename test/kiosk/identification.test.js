@@ -2,11 +2,13 @@ import {BackHandler} from 'react-native';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createWorkplace, MINUTE_MS} from '../support/createWorkplace';
 import {
+  buildKeystrokes,
   getButton,
   pressControl,
   pressKeys,
   renderKiosk,
   restartApp,
+  sendKeystrokes,
   swipeBadge,
   TAP_GUARD_MS,
   waitForTime,
@@ -47,6 +49,36 @@ describe('with the default settings', () => {
     await pressKeys(['ABC', 'A', '123', '7', 'Continue']);
 
     expect(screen.getByText('Hi, Pia Conti')).toBeOnTheScreen();
+  });
+
+  test("ignores the second tap of a double tap on the keypad's Continue", async () => {
+    await pressKeys([...'1001', 'Continue']);
+
+    await pressControl('Clock in');
+
+    expect(workplace.listPunches()).toEqual([]);
+  });
+
+  test('reads a whole card whose last keystrokes are delivered late', async () => {
+    const keystrokes = buildKeystrokes('1001');
+    await sendKeystrokes(keystrokes.slice(0, 1));
+    await waitForTime(5000);
+
+    await sendKeystrokes(keystrokes.slice(1));
+
+    expect(screen.getByText('Hi, Maya Santos')).toBeOnTheScreen();
+  });
+
+  test("refuses a badge of another organization's associate", async () => {
+    const {database} = workplace;
+    database.createAssociate(database.createOrganization(), {
+      displayName: 'Pia Conti',
+      badgeId: '7007',
+    });
+
+    await swipeBadge('7007');
+
+    expect(screen.getByText(/Badge not recognized/)).toBeOnTheScreen();
   });
 
   test('shows an error for an unknown badge', async () => {
@@ -199,6 +231,12 @@ test('hides the keypad when badge entry is off', async () => {
   await openKiosk({allowBadge: false});
 
   expect(screen.queryByRole('button', {name: 'Continue'})).toBeNull();
+});
+
+test('hides the card hint when the reader is off', async () => {
+  await openKiosk({allowHid: false});
+
+  expect(screen.queryByText('Tap your card on the reader')).toBeNull();
 });
 
 test('ignores the reader when it is off', async () => {

@@ -40,21 +40,30 @@ export async function restartApp(workplace) {
   await launchApp(workplace);
 }
 
-/** Sends each card's text and Enter through the reader's input, with no pause. */
-export async function swipeBadge(...cards) {
-  const input = screen.getByTestId('reader-input', {
+/** Returns the reader's keystrokes for a card and Enter, as functions that deliver them. */
+export function buildKeystrokes(card) {
+  const {onChange, onSubmitEditing} = screen.getByTestId('reader-input', {
     includeHiddenElements: true,
-  });
-  const {onChangeText, onSubmitEditing} = input.props;
-  act(() => {
-    for (const text of cards) {
-      [...text].forEach((_, index) => onChangeText(text.slice(0, index + 1)));
-      onSubmitEditing({nativeEvent: {text}});
-    }
-  });
+  }).props;
+  const timeStamp = performance.now();
+  const buildEvent = text => ({nativeEvent: {text}, timeStamp});
+  return [
+    ...[...card].map(
+      (_, index) => () => onChange(buildEvent(card.slice(0, index + 1))),
+    ),
+    () => onSubmitEditing(buildEvent(card)),
+  ];
+}
+
+export async function sendKeystrokes(keystrokes) {
+  act(() => keystrokes.forEach(sendKeystroke => sendKeystroke()));
   await waitForTime();
   await waitForTime(1);
 }
+
+/** Sends each card's text and Enter through the reader's input, with no pause. */
+export const swipeBadge = (...cards) =>
+  sendKeystrokes(cards.flatMap(buildKeystrokes));
 
 /** Presses a control, and waits until the next screen accepts taps. */
 export async function pressControl(name, role = 'button') {

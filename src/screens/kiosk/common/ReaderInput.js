@@ -14,7 +14,7 @@ const FOCUS_CHECK_INTERVAL_MS = 1000;
 export function ReaderInput({onRead, onTyping}) {
   const styles = useStyles();
   const inputRef = useRef(null);
-  const [buffer] = useState(() => createReaderBuffer());
+  const [buffer] = useState(createReaderBuffer);
 
   useEffect(() => {
     const timer = setInterval(() => {
@@ -25,13 +25,13 @@ export function ReaderInput({onRead, onTyping}) {
     return () => clearInterval(timer);
   }, []);
 
-  function handleChange(text) {
-    const pendingText = buffer.updateText(text);
+  function handleChange({nativeEvent, timeStamp}) {
+    const pendingText = buffer.updateText(nativeEvent.text, timeStamp);
     onTyping?.(pendingText);
   }
 
-  function handleSubmit({nativeEvent}) {
-    const read = buffer.submitText(nativeEvent.text);
+  function handleSubmit({nativeEvent, timeStamp}) {
+    const read = buffer.submitText(nativeEvent.text, timeStamp);
     inputRef.current.clear();
     onTyping?.('');
     onRead(read);
@@ -50,9 +50,10 @@ export function ReaderInput({onRead, onTyping}) {
       caretHidden
       contextMenuHidden
       disableFullscreenUI
+      disableKeyboardShortcuts
       showSoftInputOnFocus={false}
       submitBehavior="submit"
-      onChangeText={handleChange}
+      onChange={handleChange}
       onSubmitEditing={handleSubmit}
       onBlur={() => inputRef.current?.focus()}
       style={styles.input}

@@ -5,10 +5,15 @@ import {createStyleHook} from '@providers/ThemeProvider';
 
 const GUARD_DURATION_MS = 400;
 
-/** Ignores taps briefly after changeKey changes, since they were aimed at the previous buttons. */
-export function TapGuard({changeKey, children}) {
+/**
+ * Ignores taps briefly after changeKey changes, and after mounting if
+ * isGuardedAtMount, since they were aimed at the previous buttons.
+ */
+export function TapGuard({changeKey, isGuardedAtMount, children}) {
   const styles = useStyles();
-  const [acceptedKey, setAcceptedKey] = useState(changeKey);
+  const [acceptedKey, setAcceptedKey] = useState(
+    isGuardedAtMount ? null : changeKey,
+  );
   const isGuarding = changeKey !== acceptedKey;
   useTimeout(
     isGuarding ? GUARD_DURATION_MS : null,

@@ -10,18 +10,14 @@ export function AdminUnlockScreen() {
   const dispatch = useDispatch();
   const {actions} = useKiosk();
   const registration = useSelector(selectRegistration);
-
-  async function submitCredentials(credentials) {
-    await dispatch(unlockKiosk(credentials, registration.orgId));
-    actions.endVisit();
-  }
-
   return (
     <SignInForm
       title={t('kiosk.unlock.title')}
       message={t('kiosk.unlock.message')}
       onBack={actions.leaveScreen}
-      onSubmit={submitCredentials}
+      onSubmit={credentials =>
+        dispatch(unlockKiosk(credentials, registration.orgId))
+      }
     />
   );
 }
