@@ -1,40 +1,91 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {createWorkplace, HOUR_MS, skipTime} from '../support/createWorkplace';
+import {
+  advanceTime,
+  createWorkplace,
+  MINUTE_MS,
+} from '../support/createWorkplace';
 import {renderKiosk, swipeBadge, waitForTime} from '../support/renderKiosk';
+import {startKiosk} from '../support/startKiosk';
 
-const CYCLE_COUNT = Number(process.env.KIOSK_CYCLE_COUNT ?? 200);
-const BADGE_IDS = ['1001', '1002', '1003', '1004', '1005'];
-const TEST_TIMEOUT_MS = 60_000 + CYCLE_COUNT * 1000;
+const CYCLE_COUNT = 5000;
+// Rendering makes a cycle too slow to run 5,000 of them by default.
+const RENDERED_CYCLE_COUNT = Number(process.env.KIOSK_CYCLE_COUNT ?? 40);
+const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
+
+let workplace;
+
+function addAssociates(associateCount) {
+  workplace = createWorkplace();
+  return Array.from(
+    {length: associateCount},
+    (_, index) => workplace.addAssociate({badgeId: `${1000 + index}`}).badgeId,
+  );
+}
+
+async function runCycles(cycleCount, badgeIds, runCycle) {
+  for (let cycle = 0; cycle < cycleCount; cycle++) {
+    await runCycle(badgeIds[cycle % badgeIds.length]);
+    workplace.adapters.fetch.mockClear();
+  }
+}
+
+async function countResources() {
+  return {
+    timerCount: jest.getTimerCount(),
+    listenerCount: workplace.connectivityListeners.size,
+    storageKeyCount: (await workplace.adapters.storage.getAllKeys()).length,
+  };
+}
+
+test(`timers, listeners and storage stay constant over ${CYCLE_COUNT} cycles`, async () => {
+  // The fake backend replays all of an associate's punches at each one.
+  const badgeIds = addAssociates(100);
+  const {actions, getVisit} = await startKiosk(workplace);
+
+  async function measureCycles(cycleCount) {
+    await runCycles(cycleCount, badgeIds, badgeId => {
+      actions.submitReaderInput({rawText: badgeId, method: 'hid'});
+      actions.startPunch(getVisit().associate.status === 'off' ? 'in' : 'out');
+      return advanceTime(1000);
+    });
+    await advanceTime(REFRESH_INTERVAL_MS);
+    return countResources();
+  }
+
+  const expectedCounts = await measureCycles(badgeIds.length);
+
+  expect(await measureCycles(CYCLE_COUNT)).toEqual(expectedCounts);
+  expect(
+    workplace.listPunches().filter(punch => !punch.rejectReason),
+  ).toHaveLength(CYCLE_COUNT + badgeIds.length);
+}, 180_000);
 
 test(
-  `timers, listeners, storage and screen depth stay constant over ${CYCLE_COUNT} cycles`,
+  `timers, listeners, storage and elements stay constant over ${RENDERED_CYCLE_COUNT} rendered cycles`,
   async () => {
-    const workplace = createWorkplace();
-    BADGE_IDS.forEach(badgeId => workplace.addAssociate({badgeId}));
+    const badgeIds = addAssociates(5);
     await renderKiosk(workplace);
 
-    async function runCycles(cycleCount) {
-      for (let cycle = 0; cycle < cycleCount; cycle++) {
-        await swipeBadge(BADGE_IDS[cycle % BADGE_IDS.length]);
+    async function measureCycles(cycleCount) {
+      await runCycles(cycleCount, badgeIds, async badgeId => {
+        await swipeBadge(badgeId);
         fireEvent.press(screen.getByText(/^(Start|End) your shift$/));
         await waitForTime(1000);
-        workplace.adapters.fetch.mockClear();
-      }
+      });
       await waitForTime(4000);
-      skipTime(HOUR_MS);
-      await waitForTime(5 * 60_000);
+      await waitForTime(REFRESH_INTERVAL_MS);
       return {
-        timerCount: jest.getTimerCount(),
-        listenerCount: workplace.connectivityListeners.size,
-        storageKeyCount: (await workplace.adapters.storage.getAllKeys()).length,
+        ...(await countResources()),
         elementCount: screen.UNSAFE_root.findAll(() => true).length,
       };
     }
 
-    const initialCounts = await runCycles(10);
+    const expectedCounts = await measureCycles(badgeIds.length);
 
-    expect(await runCycles(CYCLE_COUNT)).toEqual(initialCounts);
-    expect(workplace.listPunches()).toHaveLength(CYCLE_COUNT + 10);
+    expect(await measureCycles(RENDERED_CYCLE_COUNT)).toEqual(expectedCounts);
+    expect(workplace.listPunches()).toHaveLength(
+      RENDERED_CYCLE_COUNT + badgeIds.length,
+    );
   },
-  TEST_TIMEOUT_MS,
+  60_000 + RENDERED_CYCLE_COUNT * 1000,
 );
