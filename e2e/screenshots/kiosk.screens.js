@@ -138,7 +138,7 @@ test('working', async ({kiosk, workplace, page, t, captureScreen}) => {
   await kiosk.getButton(t('punchTypes.transfer')).click();
   await kiosk.getByRole('radio', 'Packing').click();
   await captureScreen('kiosk-transfer');
-  await page.getByRole('search').click();
+  await page.getByRole('searchbox').click();
   await kiosk.pressKeys('P');
   await captureScreen('kiosk-transfer-search');
 });

@@ -1,5 +1,15 @@
 import {KIOSK_SCREENS} from '@constants/routes';
-import {getRemainingBreakMs} from './transitions';
+import {getRemainingBreakMs, listAllowedPunchTypes} from './transitions';
+
+export function isPunchTypeOffered(type, settings) {
+  return type !== 'transfer' || settings.transfersEnabled;
+}
+
+export function listEnabledPunchTypes(status, settings) {
+  return listAllowedPunchTypes(status).filter(type =>
+    isPunchTypeOffered(type, settings),
+  );
+}
 
 /**
  * Starts the draft of a punch. `steps` are the screens that precede the write.

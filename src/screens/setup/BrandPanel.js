@@ -29,7 +29,10 @@ export function BrandPanel() {
             <Circle size={44} color="panelMuted">
               <Icon name={icon} color="panelAccent" />
             </Circle>
-            <AppText variant="kioskBody" color="panelSecondaryText">
+            <AppText
+              variant="kioskBody"
+              color="panelSecondaryText"
+              style={styles.benefit}>
               {t(`setup.benefits.${name}`)}
             </AppText>
           </Row>
@@ -47,5 +50,6 @@ const useStyles = createStyleHook(colors => ({
     borderRightColor: colors.border,
     backgroundColor: colors.panel,
   },
+  benefit: {flex: 1},
   content: {flex: 1, justifyContent: 'center', gap: SPACING.xl},
 }));

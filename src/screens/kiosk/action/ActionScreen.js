@@ -7,8 +7,8 @@ import {KIOSK_SCREENS} from '@constants/routes';
 import {SPACING} from '@constants/theme';
 import {useCurrentTime} from '@hooks/useCurrentTime';
 import {useFormatters} from '@hooks/useFormatters';
+import {isPunchTypeOffered, listEnabledPunchTypes} from '@kiosk/punchFlow';
 import {predictPunchType} from '@kiosk/shifts';
-import {listAllowedPunchTypes} from '@kiosk/transitions';
 import {useKiosk} from '@providers/KioskProvider';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {findJobName} from '../common/findJobName';
@@ -41,12 +41,9 @@ export function ActionScreen({
   const {settings} = catalog;
   const {recordedPunch} = visit;
 
-  const isOffered = type => type !== 'transfer' || settings.transfersEnabled;
-  const allowedTypes = listAllowedPunchTypes(associate.status).filter(
-    isOffered,
-  );
+  const allowedTypes = listEnabledPunchTypes(associate.status, settings);
   const disabledTypes = PUNCH_TYPES.filter(
-    type => isOffered(type) && !allowedTypes.includes(type),
+    type => isPunchTypeOffered(type, settings) && !allowedTypes.includes(type),
   );
   const selfServiceScreens = Object.keys(SELF_SERVICE_ICONS).filter(
     screen => screen !== KIOSK_SCREENS.qrCode || settings.allowQr,

@@ -2,6 +2,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACING} from '@constants/theme';
 import {useLayout} from '@hooks/useLayout';
 
+const MIN_REGULAR_HEIGHT = 500;
 const MIN_TABLET_SIDE = 600;
 const MIN_SPACIOUS_SIDE = 760;
 
@@ -15,7 +16,8 @@ export function useKioskLayout() {
   return {
     isTablet,
     isSpacious,
-    hasTwoPanes: isTablet && isLandscape,
+    isShort: height < MIN_REGULAR_HEIGHT,
+    hasTwoPanes: isLandscape,
     gap: isSpacious ? 20 : SPACING.md,
     padding: {
       paddingTop: insets.top + gutter,

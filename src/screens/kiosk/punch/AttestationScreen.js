@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
 import {AppText} from '@components/display/AppText';
 import {Banner} from '@components/feedback/Banner';
+import {ProgressBar} from '@components/feedback/ProgressBar';
 import {QuestionPrompt} from '@components/inputs/QuestionPrompt';
 import {Row} from '@components/layout/Row';
 import {KIOSK_SCREENS} from '@constants/routes';
-import {RADII, SPACING} from '@constants/theme';
 import {useKiosk} from '@providers/KioskProvider';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {ButtonBar} from '../common/ButtonBar';
@@ -30,6 +30,10 @@ export function AttestationScreen({visit, associate}) {
   const question = questions[index];
   const answer = answers[question.id] ?? '';
   const isLast = index === questions.length - 1;
+  const progressLabel = t('kiosk.attestation.progress', {
+    number: index + 1,
+    total: questions.length,
+  });
 
   function setAnswer(value) {
     setIsAnswerMissing(false);
@@ -98,17 +102,12 @@ export function AttestationScreen({visit, associate}) {
       footer={footer}>
       <Row>
         <AppText variant="bodyStrong" color="primaryText">
-          {t('kiosk.attestation.progress', {
-            number: index + 1,
-            total: questions.length,
-          })}
+          {progressLabel}
         </AppText>
-        <View style={styles.track}>
-          <View
-            style={[
-              styles.progress,
-              {width: `${((index + 1) / questions.length) * 100}%`},
-            ]}
+        <View style={styles.progress}>
+          <ProgressBar
+            label={progressLabel}
+            percent={((index + 1) / questions.length) * 100}
           />
         </View>
       </Row>
@@ -134,17 +133,7 @@ export function AttestationScreen({visit, associate}) {
   );
 }
 
-const useStyles = createStyleHook(colors => ({
-  track: {
-    flex: 1,
-    height: SPACING.sm,
-    borderRadius: RADII.round,
-    backgroundColor: colors.border,
-  },
-  progress: {
-    height: '100%',
-    borderRadius: RADII.round,
-    backgroundColor: colors.primary,
-  },
+const useStyles = createStyleHook(() => ({
+  progress: {flex: 1},
   question: {flexGrow: 1, justifyContent: 'center'},
 }));

@@ -39,7 +39,7 @@ export function ConfirmationScreen({visit, associate, catalog, shift}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const {formatTime} = useFormatters();
-  const {isSpacious, padding} = useKioskLayout();
+  const {isSpacious, isShort, gap, padding} = useKioskLayout();
   const {actions} = useKiosk();
   const isOnline = useSelector(selectIsOnline);
   const {type, punchTime, jobId} = visit.recordedPunch;
@@ -54,7 +54,8 @@ export function ConfirmationScreen({visit, associate, catalog, shift}) {
     jobName && ['job', jobName],
     nextTime && [nextTime[0], formatTime(nextTime[1])],
   ].filter(Boolean);
-  const iconSize = isSpacious ? 148 : 96;
+  const compactIconSize = isShort ? 48 : 96;
+  const iconSize = isSpacious ? 148 : compactIconSize;
   useTimeout(DISPLAY_DURATION_MS, actions.endVisit);
 
   return (
@@ -63,7 +64,9 @@ export function ConfirmationScreen({visit, associate, catalog, shift}) {
       onPress={actions.endVisit}
       style={[styles.screen, {backgroundColor: colors[fill]}]}>
       <View style={[styles.screen, padding]}>
-        <View role="alert" style={styles.content}>
+        <View
+          role="alert"
+          style={[styles.content, {gap: isShort ? SPACING.sm : gap * 1.6}]}>
           <Circle size={iconSize * 1.27} color="lightOverlay">
             <Circle size={iconSize} color="onPrimary">
               <Icon
@@ -129,7 +132,6 @@ const useStyles = createStyleHook(colors => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xxl,
   },
   largeTitle: {fontSize: 60, lineHeight: 84},
   regular: {fontFamily: FONTS.regular},

@@ -1,22 +1,17 @@
-import {useState} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
 import {Banner} from '@components/feedback/Banner';
 import {SPACING} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
-import {
-  findReportedTimeError,
-  listReportableDates,
-  parseTimeDigits,
-} from '@kiosk/missedPunch';
-import {listAllowedPunchTypes} from '@kiosk/transitions';
+import {listEnabledPunchTypes} from '@kiosk/punchFlow';
 import {useKiosk} from '@providers/KioskProvider';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {KioskScreen} from '../common/KioskScreen';
 import {useKioskLayout} from '../common/useKioskLayout';
 import {ChoiceRow} from './ChoiceRow';
 import {TimeEntry} from './TimeEntry';
+import {useMissedPunchForm} from './useMissedPunchForm';
 
 /** Takes a punch that the associate reports, or the clock-out that they forgot. */
 export function MissedPunchScreen({
@@ -25,50 +20,25 @@ export function MissedPunchScreen({
   shift,
   isClockOutForgotten,
 }) {
-  const {t, i18n} = useTranslation();
+  const {t} = useTranslation();
   const styles = useStyles();
   const formatters = useFormatters();
   const {hasTwoPanes, isTablet} = useKioskLayout();
-  const {runtime, actions} = useKiosk();
-  const [chosenType, setChosenType] = useState(null);
-  const [chosenDate, setChosenDate] = useState(null);
-  const [timeInput, setTimeInput] = useState({digits: '', meridiem: null});
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const {lastPunchTime, lastPunchType} = associate;
-  const time = runtime.clock.getTime();
-  const today = formatters.getLocalDate(time);
-
+  const {actions} = useKiosk();
+  const {status, lastPunchTime, lastPunchType} = associate;
   const types = isClockOutForgotten
     ? ['out']
-    : listAllowedPunchTypes(associate.status).filter(
-        type => type !== 'transfer' || catalog.settings.transfersEnabled,
-      );
-  const type = types.includes(chosenType) ? chosenType : types[0];
-  const lastPunchDate = lastPunchTime && formatters.getLocalDate(lastPunchTime);
-  const dates = listReportableDates(type, lastPunchDate, today);
-  const defaultDate = type === 'in' ? today : lastPunchDate;
-  const date = dates.includes(chosenDate) ? chosenDate : defaultDate;
-  const isTwelveHourClock = i18n.language === 'en';
-  const localTime = parseTimeDigits(
-    timeInput.digits,
-    timeInput.meridiem,
-    isTwelveHourClock,
-  );
-  const reportedTime = localTime && formatters.getInstant(date, localTime);
-  const error = reportedTime
-    ? findReportedTimeError(reportedTime, lastPunchTime, time)
-    : 'incomplete';
+    : listEnabledPunchTypes(status, catalog.settings);
+  const form = useMissedPunchForm({
+    types,
+    lastPunchTime,
+    onSubmit: (type, reportedTime) =>
+      actions.startPunch(type, {reportedTime, scheduledJobId: shift?.jobId}),
+  });
   const lastPunch = lastPunchTime && {
     type: t(`punchTypes.${lastPunchType}`),
     time: formatters.formatDateTime(lastPunchTime),
   };
-
-  function submitPunch() {
-    setIsSubmitted(true);
-    if (!error) {
-      actions.startPunch(type, {reportedTime, scheduledJobId: shift?.jobId});
-    }
-  }
 
   const alternatives =
     isClockOutForgotten &&
@@ -96,11 +66,11 @@ export function MissedPunchScreen({
       exitLabel={t('common.cancel')}
       footer={
         <>
-          {isSubmitted && error && (
+          {form.error && (
             <Banner
               tone="danger"
               variant="kioskLabel"
-              message={t(`kiosk.missed.errors.${error}`, {
+              message={t(`kiosk.missed.errors.${form.error}`, {
                 time: lastPunch?.time,
               })}
             />
@@ -108,7 +78,7 @@ export function MissedPunchScreen({
           <Button
             size="large"
             label={t('kiosk.missed.submit')}
-            onPress={submitPunch}
+            onPress={form.submitForm}
           />
         </>
       }>
@@ -140,29 +110,27 @@ export function MissedPunchScreen({
                 value,
                 label: t(`punchTypes.${value}`),
               }))}
-              value={type}
-              onChange={setChosenType}
+              value={form.type}
+              onChange={form.setType}
             />
           )}
           <ChoiceRow
             label={t('kiosk.missed.date')}
-            options={dates.map(value => ({
+            options={form.dates.map(value => ({
               value,
               label:
-                value === today
+                value === form.today
                   ? t('kiosk.today')
                   : formatters.formatDate(value),
             }))}
-            value={date}
-            onChange={setChosenDate}
+            value={form.date}
+            onChange={form.setDate}
           />
           {hasTwoPanes && alternativeList}
         </View>
         <TimeEntry
-          value={timeInput}
-          onChange={setTimeInput}
-          isTwelveHourClock={isTwelveHourClock}
-          hasError={isSubmitted && Boolean(error)}
+          {...form.timeProps}
+          hasError={Boolean(form.error)}
           style={hasTwoPanes && styles.pane}
         />
         {!hasTwoPanes && alternatives && alternativeList}

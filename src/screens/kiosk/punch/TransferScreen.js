@@ -92,7 +92,7 @@ export function TransferScreen({associate, catalog}) {
     <KioskScreen hasList footer={footer} {...screenProps}>
       {jobs.length >= MIN_SEARCHABLE_COUNT && (
         <Touchable
-          role="search"
+          role="searchbox"
           aria-label={t('common.search')}
           onPress={() => setIsTyping(true)}>
           <EntryDisplay

@@ -41,7 +41,9 @@ export function ScheduleScreen({associate, catalog, schedule}) {
       <View key={shift.id} style={styles.shift}>
         <Row gap={SPACING.sm}>
           {isOvernight && <Icon name="weather-night" size={18} color="info" />}
-          <AppText variant={variant}>{formatShiftTimes(shift)}</AppText>
+          <AppText variant={variant} style={styles.times}>
+            {formatShiftTimes(shift)}
+          </AppText>
         </Row>
         {Boolean(caption) && (
           <AppText
@@ -96,5 +98,6 @@ export function ScheduleScreen({associate, catalog, schedule}) {
 }
 
 const useStyles = createStyleHook(() => ({
+  times: {flexShrink: 1, textAlign: 'right'},
   shift: {maxWidth: '100%', alignItems: 'flex-end'},
 }));
