@@ -12,6 +12,8 @@ const parseTime = instant => (instant ? Date.parse(instant) : 0);
 export async function createLocalStates(storage, orgId) {
   const keyPrefix = getStateKey(orgId, 'workState:');
   const valuesByKey = await readValues(storage, keyPrefix);
+  // Removing a key during its write would delete the new state from storage.
+  const pendingKeys = new Set();
 
   function applyLocalState(entry) {
     const value = valuesByKey.get(keyPrefix + entry.id);
@@ -20,16 +22,9 @@ export async function createLocalStates(storage, orgId) {
       : entry;
   }
 
-  /**
-   * Returns the storage entry for the state after a new punch, and a function
-   * to call once that entry is written.
-   */
-  function prepareLocalState(entry, state) {
+  /** Saves the state after a new punch. writeEntries(storageEntries) writes it with the punch. */
+  async function saveLocalState(entry, state, writeEntries) {
     const key = keyPrefix + entry.id;
-    if (valuesByKey.has(key)) {
-      // dropDeliveredStates skips a replaced value, so it cannot delete the key during the write.
-      valuesByKey.set(key, {...valuesByKey.get(key)});
-    }
     const value = {
       state: Object.fromEntries(STATE_FIELDS.map(name => [name, state[name]])),
       // A new punch follows every punch known so far, even if the clock was set back.
@@ -38,10 +33,13 @@ export async function createLocalStates(storage, orgId) {
         parseTime(entry.lastPunchTime),
       ),
     };
-    return {
-      storageEntries: {[key]: JSON.stringify(value)},
-      commitState: () => valuesByKey.set(key, value),
-    };
+    pendingKeys.add(key);
+    try {
+      await writeEntries({[key]: JSON.stringify(value)});
+      valuesByKey.set(key, value);
+    } finally {
+      pendingKeys.delete(key);
+    }
   }
 
   /**
@@ -62,12 +60,15 @@ export async function createLocalStates(storage, orgId) {
 
     return function dropDeliveredStates() {
       const keys = deliveredEntries
-        .filter(([key, value]) => valuesByKey.get(key) === value)
+        .filter(
+          ([key, value]) =>
+            valuesByKey.get(key) === value && !pendingKeys.has(key),
+        )
         .map(([key]) => key);
       keys.forEach(key => valuesByKey.delete(key));
       return storage.removeMany(keys);
     };
   }
 
-  return {applyLocalState, prepareLocalState, trackDeliveredStates};
+  return {applyLocalState, saveLocalState, trackDeliveredStates};
 }

@@ -20,17 +20,17 @@ export function createPunchRecorder({queue, roster, localStates, clock}) {
         }),
       associate,
     );
-    const {storageEntries, commitState} = localStates.prepareLocalState(
+    await localStates.saveLocalState(
       roster.getEntry(associate.id) ?? associate,
       nextAssociate,
+      otherEntries =>
+        queue.enqueuePunches({
+          punches,
+          displayName: associate.displayName,
+          photo: draft.photo,
+          otherEntries,
+        }),
     );
-    await queue.enqueuePunches({
-      punches,
-      displayName: associate.displayName,
-      photo: draft.photo,
-      otherEntries: storageEntries,
-    });
-    commitState();
     return {punches, associate: nextAssociate};
   }
 

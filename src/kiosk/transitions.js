@@ -47,7 +47,7 @@ export function getRemainingBreakMs(state, time, minBreakMinutes) {
  * @param {WorkState} state
  * @param {ReplayInput} punch
  */
-function findRejectReason(state, punch) {
+export function findRejectReason(state, punch) {
   const {type, jobId, punchTime, maxShiftHours} = punch;
   if (
     type === 'in' &&

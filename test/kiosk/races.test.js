@@ -87,20 +87,17 @@ test("does not report a failed write as the next associate's", async () => {
 test('keeps the status of a punch that is written during a roster response', async () => {
   const {runtime} = kiosk;
   const {storage} = workplace.adapters;
-  await runtime.recordPunch(maya, 'in');
-  await advanceTime(SERVER_DELAY_MS);
-  runtime.synchronize();
-  await advanceTime(SERVER_DELAY_MS - 1);
   const {setMany} = storage;
-  // Storage applies the write in order, but reports it after the response.
+  workplace.switches.delayMs = 0;
+  await runtime.recordPunch(maya, 'in');
+  // Storage applies the write at once, but reports it after the response.
   jest.spyOn(storage, 'setMany').mockImplementationOnce(async entries => {
     await setMany(entries);
-    await new Promise(resolve => setTimeout(resolve, 10));
+    await runtime.synchronize();
     workplace.switches.isOffline = true;
   });
 
-  runtime.recordPunch(maya, 'breakStart');
-  await advanceTime(10);
+  await runtime.recordPunch(maya, 'breakStart');
 
   expect((await runtime.restartRuntime()).getWorkStatus(maya)).toBe('break');
 });
