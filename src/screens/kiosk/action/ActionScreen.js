@@ -35,7 +35,7 @@ export function ActionScreen({
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatTime, formatDateTime} = useFormatters();
-  const {isTablet, hasTwoPanes, gap, padding} = useKioskLayout();
+  const {isSpacious, hasTwoPanes, gap, padding} = useKioskLayout();
   const {runtime, actions} = useKiosk();
   const time = useCurrentTime(60_000, runtime.clock.getTime);
   const {settings} = catalog;
@@ -51,8 +51,8 @@ export function ActionScreen({
   const hintContext = {t, formatTime, associate, shift, settings, time};
   const buttonProps = {
     variant: 'secondary',
-    size: isTablet ? 'large' : 'small',
-    style: [styles.button, isTablet && styles.tabletButton],
+    size: isSpacious ? 'large' : 'small',
+    style: [styles.button, isSpacious && styles.spaciousButton],
   };
   const disabledButtons = disabledTypes.map(type => (
     <Button
@@ -90,7 +90,7 @@ export function ActionScreen({
       {recordedPunch && (
         <Banner
           tone="success"
-          variant={isTablet ? 'kioskLabel' : 'body'}
+          variant={isSpacious ? 'kioskLabel' : 'body'}
           message={t('kiosk.missed.recorded', {
             type: t(`punchTypes.${recordedPunch.type}`),
             time: formatDateTime(recordedPunch.punchTime),
@@ -137,5 +137,5 @@ const useStyles = createStyleHook(() => ({
     minHeight: 64,
     paddingHorizontal: SPACING.sm,
   },
-  tabletButton: {minHeight: 76},
+  spaciousButton: {minHeight: 76},
 }));

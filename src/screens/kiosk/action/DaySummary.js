@@ -19,6 +19,7 @@ export function DaySummary({shift, schedule, hours, time, onMissedPunch}) {
   const {isTablet, hasTwoPanes} = useKioskLayout();
   const {formatShiftTimes, formatDateTime, getLocalDate} = useFormatters();
   const today = getLocalDate(time);
+  const isWide = isTablet || hasTwoPanes;
   const gap = hasTwoPanes ? SPACING.xxxl : SPACING.xl;
   const variant = isTablet ? 'title' : 'heading';
 
@@ -43,8 +44,8 @@ export function DaySummary({shift, schedule, hours, time, onMissedPunch}) {
   );
 
   return (
-    <View style={[styles.card, isTablet && styles.wideCard]}>
-      <View style={isTablet && styles.content}>
+    <View style={[styles.card, isWide && styles.wideCard]}>
+      <View style={isWide && styles.content}>
         <Row isWrapping gap={gap}>
           <Statistic
             variant={variant}
@@ -78,7 +79,7 @@ export function DaySummary({shift, schedule, hours, time, onMissedPunch}) {
           </AppText>
         )}
       </View>
-      {isTablet ? (
+      {isWide ? (
         missedPunchButton
       ) : (
         <View style={styles.link}>{missedPunchButton}</View>

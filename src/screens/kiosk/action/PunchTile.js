@@ -12,10 +12,10 @@ import {useKioskLayout} from '../common/useKioskLayout';
 export function PunchTile({type, hint, isFilled, isSingle, onPress}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {isTablet, hasTwoPanes} = useKioskLayout();
+  const {isTablet, isSpacious, hasTwoPanes} = useKioskLayout();
   const tone = PUNCH_TONES[type];
   const label = t(`punchTypes.${type}`);
-  const chipSize = (isTablet ? 68 : 52) * (isSingle ? 1.5 : 1);
+  const chipSize = (isSpacious ? 68 : 52) * (isSingle ? 1.5 : 1);
   const [largeVariant, smallVariant] = isTablet
     ? ['display', 'largeTitle']
     : ['largeTitle', 'title'];
@@ -26,7 +26,7 @@ export function PunchTile({type, hint, isFilled, isSingle, onPress}) {
       onPress={onPress}
       style={[
         styles.tile,
-        isTablet && styles.tabletTile,
+        isSpacious && styles.spaciousTile,
         hasTwoPanes ? styles.upright : styles.horizontal,
         isFilled && styles.filled,
         isSingle && styles.single,
@@ -43,7 +43,7 @@ export function PunchTile({type, hint, isFilled, isSingle, onPress}) {
           variant={isFilled ? largeVariant : smallVariant}
           color={isFilled ? 'onPrimary' : 'text'}
           isCentered={isSingle}
-          style={isSingle && isTablet && styles.singleLabel}>
+          style={isSingle && isSpacious && styles.singleLabel}>
           {label}
         </AppText>
         <AppText
@@ -67,7 +67,7 @@ const useStyles = createStyleHook(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tabletTile: {gap: SPACING.xl, padding: 28},
+  spaciousTile: {gap: SPACING.xl, padding: 28},
   upright: {flexBasis: 0, justifyContent: 'space-between'},
   horizontal: {flexDirection: 'row', alignItems: 'center'},
   filled: {

@@ -8,10 +8,12 @@ import {useKioskLayout} from './useKioskLayout';
 /** A centered message that is readable from a distance. The children are the next actions. */
 export function KioskMessage({icon, tone, title, message, children}) {
   const styles = useStyles();
-  const {isTablet} = useKioskLayout();
+  const {isTablet, isShort} = useKioskLayout();
   return (
     <View style={styles.container}>
-      <IconChip icon={icon} tone={tone} size={isTablet ? 128 : 88} />
+      {!isShort && (
+        <IconChip icon={icon} tone={tone} size={isTablet ? 128 : 88} />
+      )}
       <View style={styles.text}>
         <AppText
           role="heading"

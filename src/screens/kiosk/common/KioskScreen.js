@@ -10,7 +10,7 @@ import {createStyleHook} from '@providers/ThemeProvider';
 import {useKioskLayout} from './useKioskLayout';
 
 /**
- * A kiosk screen with a title, an exit button and a fixed footer. The content
+ * A kiosk screen with a title, an exit button and a footer. The content
  * scrolls, unless it is a list that scrolls itself (`hasList`).
  */
 export function KioskScreen({
@@ -24,7 +24,9 @@ export function KioskScreen({
   const {t} = useTranslation();
   const styles = useStyles();
   const {actions} = useKiosk();
-  const {isTablet, gap, padding} = useKioskLayout();
+  const {isTablet, isShort, gap, padding} = useKioskLayout();
+  // A fixed footer would leave a short screen no room for the content.
+  const isFooterFixed = hasList || !isShort;
   const exitProps = {
     label: exitLabel ?? t('common.back'),
     icon: exitLabel ? 'close' : 'arrow-left',
@@ -62,9 +64,10 @@ export function KioskScreen({
           keyboardShouldPersistTaps="always"
           contentContainerStyle={[styles.content, {gap}]}>
           {children}
+          {!isFooterFixed && footer}
         </ScrollView>
       )}
-      {footer}
+      {isFooterFixed && footer}
     </View>
   );
 }

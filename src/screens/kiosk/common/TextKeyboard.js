@@ -11,7 +11,7 @@ const SENTENCE_START_PATTERN = /(^|[.?!] )¿?$/;
 /** An on-screen keyboard that capitalizes each sentence. */
 export function TextKeyboard({value, onChange, maxLength}) {
   const {t} = useTranslation();
-  const {isTablet} = useKioskLayout();
+  const {isTablet, isShort} = useKioskLayout();
   const [hasSymbols, setHasSymbols] = useState(false);
   const [isShifted, setIsShifted] = useState(false);
   const isUpperCase = SENTENCE_START_PATTERN.test(value) !== isShifted;
@@ -55,7 +55,8 @@ export function TextKeyboard({value, onChange, maxLength}) {
       },
     ],
   ];
-  const keyHeight = isTablet ? SIZES.kioskTarget : SIZES.control;
+  const phoneKeyHeight = isShort ? SIZES.touchTarget : SIZES.control;
+  const keyHeight = isTablet ? SIZES.kioskTarget : phoneKeyHeight;
   return (
     <Keypad
       isOutlined

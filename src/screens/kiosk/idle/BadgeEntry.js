@@ -7,17 +7,24 @@ import {MAX_BADGE_LENGTH} from '@kiosk/readerInput';
 import {createStyleHook, useTheme} from '@providers/ThemeProvider';
 import {EntryDisplay} from '../common/EntryDisplay';
 import {DIGIT_ROWS, Keypad} from '../common/Keypad';
+import {useKioskLayout} from '../common/useKioskLayout';
 import {useTypedText} from './ReaderProvider';
 
 const LETTER_ROWS = ['ABCDEF', 'GHIJKL', 'MNOPQR', 'STUVWX'].map(row => [
   ...row,
 ]);
+const SHORT_KEYPAD_PROPS = {
+  gap: SPACING.sm,
+  minKeyHeight: SIZES.touchTarget,
+  fontSize: 26,
+};
 const MAX_LARGE_TEXT_LENGTH = 12;
 
 export function BadgeEntry({onSubmit, isBusy}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {colors} = useTheme();
+  const {isShort} = useKioskLayout();
   const [badgeId, setBadgeId] = useState('');
   const [hasLetters, setHasLetters] = useState(false);
   const displayedText = useTypedText() || badgeId;
@@ -77,6 +84,7 @@ export function BadgeEntry({onSubmit, isBusy}) {
           setBadgeId(text => (text + character).slice(0, MAX_BADGE_LENGTH))
         }
         {...keypadProps}
+        {...(isShort && SHORT_KEYPAD_PROPS)}
       />
     </>
   );

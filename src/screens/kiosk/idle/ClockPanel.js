@@ -25,7 +25,7 @@ export function ClockPanel({hasReaderHint, style}) {
   const {catalog, isOnline, unsentCount} = useSelector(selectKioskStatus);
   const time = useCurrentTime(60_000, clock.getTime);
   const clockSize = hasTwoPanes
-    ? width * 0.125
+    ? Math.min(width * 0.125, height * 0.22)
     : Math.max(56, (height - 480) * 0.16);
 
   function renderWarning(icon, message) {

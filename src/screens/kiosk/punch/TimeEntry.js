@@ -51,7 +51,7 @@ export function TimeEntry({
       <Keypad
         isOutlined
         gap={SPACING.sm}
-        minKeyHeight={isTablet ? SIZES.keypadKey : SIZES.control}
+        minKeyHeight={isTablet ? SIZES.kioskTarget : SIZES.control}
         rows={[...DIGIT_ROWS, isTwelveHourClock ? [amKey, '0', pmKey] : ['0']]}
         onCharacter={digit =>
           onChange({

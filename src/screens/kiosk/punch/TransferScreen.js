@@ -94,7 +94,7 @@ export function TransferScreen({associate, catalog}) {
         <Touchable
           role="searchbox"
           aria-label={t('common.search')}
-          onPress={() => setIsTyping(true)}>
+          onPress={() => setIsTyping(!isTyping)}>
           <EntryDisplay
             value={search}
             placeholder={t('kiosk.transfer.search')}
