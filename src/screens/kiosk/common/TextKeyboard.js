@@ -11,7 +11,7 @@ const SENTENCE_START_PATTERN = /(^|[.?!] )¿?$/;
 /** An on-screen keyboard that capitalizes each sentence. */
 export function TextKeyboard({value, onChange, maxLength}) {
   const {t} = useTranslation();
-  const {isTablet, isShort} = useKioskLayout();
+  const {isSpacious, isShort} = useKioskLayout();
   const [hasSymbols, setHasSymbols] = useState(false);
   const [isShifted, setIsShifted] = useState(false);
   const isUpperCase = SENTENCE_START_PATTERN.test(value) !== isShifted;
@@ -55,17 +55,17 @@ export function TextKeyboard({value, onChange, maxLength}) {
       },
     ],
   ];
-  const phoneKeyHeight = isShort ? SIZES.touchTarget : SIZES.control;
-  const keyHeight = isTablet ? SIZES.kioskTarget : phoneKeyHeight;
+  const compactKeyHeight = isShort ? SIZES.touchTarget : SIZES.control;
+  const keyHeight = isSpacious ? SIZES.kioskTarget : compactKeyHeight;
   return (
     <Keypad
       isOutlined
       rows={rows}
       onCharacter={appendText}
-      gap={isTablet ? SPACING.sm : SPACING.xs}
+      gap={isSpacious ? SPACING.sm : SPACING.xs}
       minKeyHeight={keyHeight}
       maxKeyHeight={keyHeight}
-      fontSize={isTablet ? 24 : 20}
+      fontSize={isSpacious ? 24 : 20}
     />
   );
 }

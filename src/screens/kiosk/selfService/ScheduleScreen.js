@@ -41,7 +41,7 @@ export function ScheduleScreen({associate, catalog, schedule}) {
       <View key={shift.id} style={styles.shift}>
         <Row gap={SPACING.sm}>
           {isOvernight && <Icon name="weather-night" size={18} color="info" />}
-          <AppText variant={variant} style={styles.times}>
+          <AppText variant={variant} style={styles.rightAligned}>
             {formatShiftTimes(shift)}
           </AppText>
         </Row>
@@ -49,7 +49,8 @@ export function ScheduleScreen({associate, catalog, schedule}) {
           <AppText
             variant={isTablet ? 'body' : 'caption'}
             color="secondaryText"
-            numberOfLines={1}>
+            numberOfLines={2}
+            style={styles.rightAligned}>
             {caption}
           </AppText>
         )}
@@ -98,6 +99,6 @@ export function ScheduleScreen({associate, catalog, schedule}) {
 }
 
 const useStyles = createStyleHook(() => ({
-  times: {flexShrink: 1, textAlign: 'right'},
+  rightAligned: {flexShrink: 1, textAlign: 'right'},
   shift: {maxWidth: '100%', alignItems: 'flex-end'},
 }));
