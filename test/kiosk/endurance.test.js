@@ -39,7 +39,7 @@ async function countResources() {
 
 test(`timers, listeners and storage stay constant over ${CYCLE_COUNT} cycles`, async () => {
   // The fake backend replays all of an associate's punches at each one.
-  const badgeIds = addAssociates(100);
+  const badgeIds = addAssociates(500);
   const {actions, getVisit} = await startKiosk(workplace);
 
   async function measureCycles(cycleCount) {
@@ -58,7 +58,7 @@ test(`timers, listeners and storage stay constant over ${CYCLE_COUNT} cycles`, a
   expect(
     workplace.listPunches().filter(punch => !punch.rejectReason),
   ).toHaveLength(CYCLE_COUNT + badgeIds.length);
-}, 180_000);
+}, 300_000);
 
 test(
   `timers, listeners, storage and elements stay constant over ${RENDERED_CYCLE_COUNT} rendered cycles`,
