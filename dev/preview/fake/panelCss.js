@@ -7,7 +7,7 @@ body #root {flex: 1; height: auto; min-height: 0;}
   background: #22252A; color: #C3C8CF; font: 12px/18px system-ui, sans-serif;
 }
 #dev-panel :is(header, section, [role=group]) {display: flex; flex-wrap: wrap; align-items: center; gap: 6px;}
-#dev-panel section {column-gap: 18px;}
+#dev-panel [role=group] {margin-right: 12px;}
 #dev-panel button {
   padding: 3px 8px; border: 0; border-radius: 5px;
   background: #393E46; color: #FFFFFF; font: inherit; cursor: pointer;
