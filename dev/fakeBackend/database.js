@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid';
 import {INITIAL_WORK_STATE} from '@kiosk/transitions';
 import {createNotFoundError} from './errors';
 
-const DEFAULT_SETTINGS = {
+export const DEFAULT_SETTINGS = {
   name: 'Riverside Logistics',
   timeZone: 'America/New_York',
   allowBadge: true,
