@@ -59,6 +59,9 @@ test('a removed administrator is signed out', async ({
   await removeAdministrator(app, login.email);
 
   await expect(secondApp.getButton('Admin sign-in')).toBeVisible();
+  await expect(
+    secondApp.getText('You were signed out. Sign in again.'),
+  ).toBeVisible();
 });
 
 test('an owner who removes their own account is signed out', async ({

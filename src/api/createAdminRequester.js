@@ -2,6 +2,7 @@ import {
   accessTokenRefreshed,
   clearSession,
   selectSession,
+  sessionRevoked,
 } from '@store/sessionSlice';
 
 /**
@@ -57,7 +58,8 @@ export function createAdminRequester(sendRequest, store) {
         sendRequest(method, path, {...options, token}),
       );
     } catch (error) {
-      if (error.status === 401 && isCurrentSession(session)) {
+      if (error.status === 401 && session && isCurrentSession(session)) {
+        store.dispatch(sessionRevoked());
         await store.dispatch(clearSession());
       }
       throw error;

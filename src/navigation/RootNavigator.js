@@ -1,4 +1,5 @@
 import {useSelector} from 'react-redux';
+import {useRevocationToast} from '@hooks/useRevocationToast';
 import {KioskProvider} from '@providers/KioskProvider';
 import {useAdapters} from '@providers/ServicesProvider';
 import {selectRegistration} from '@store/kioskSlice';
@@ -12,6 +13,7 @@ export function RootNavigator() {
   const admin = useSelector(selectAdmin);
   const registration = useSelector(selectRegistration);
   const {KeepAwake} = useAdapters();
+  useRevocationToast();
   if (!registration) {
     return admin ? <AdminNavigator /> : <SetupNavigator />;
   }

@@ -9,11 +9,15 @@ const SECRET_NAME = 'session';
 
 export const sessionSlice = createSlice({
   name: 'session',
-  /** @type {{current: Session | null}} */
-  initialState: {current: null},
+  /** @type {{current: Session | null, wasRevoked: boolean}} */
+  initialState: {current: null, wasRevoked: false},
   reducers: {
     sessionStarted(state, {payload}) {
       state.current = payload;
+      state.wasRevoked = false;
+    },
+    sessionRevoked(state) {
+      state.wasRevoked = true;
     },
     sessionEnded(state) {
       state.current = null;
@@ -27,12 +31,18 @@ export const sessionSlice = createSlice({
   selectors: {
     selectSession: state => state.current,
     selectAdmin: state => state.current?.admin,
+    selectWasRevoked: state => state.wasRevoked,
   },
 });
 
-export const {sessionStarted, sessionEnded, accessTokenRefreshed} =
-  sessionSlice.actions;
-export const {selectSession, selectAdmin} = sessionSlice.selectors;
+export const {
+  sessionStarted,
+  sessionRevoked,
+  sessionEnded,
+  accessTokenRefreshed,
+} = sessionSlice.actions;
+export const {selectSession, selectAdmin, selectWasRevoked} =
+  sessionSlice.selectors;
 
 export const restoreSession =
   () =>
