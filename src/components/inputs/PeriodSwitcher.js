@@ -23,7 +23,7 @@ export function PeriodSwitcher({
       />
       <AppText
         variant="bodyStrong"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         isCentered
         style={styles.label}>
         {label}

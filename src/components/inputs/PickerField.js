@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Touchable} from '@components/buttons/Touchable';
 import {AppText} from '@components/display/AppText';
@@ -24,17 +23,12 @@ export function PickerField({
   const [isOpen, setIsOpen] = useState(false);
   const displayText = text ?? placeholder ?? t('common.select');
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
       <Field label={label} {...fieldProps}>
         <Touchable
           aria-label={`${label}: ${displayText}`}
-          onPress={openSheet}
+          onPress={() => setIsOpen(true)}
           style={[
             controlStyles.control,
             styles.control,

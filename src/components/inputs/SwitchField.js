@@ -17,13 +17,13 @@ export function SwitchField({label, hint, error, value, onChange, disabled}) {
         )}
       </View>
       <Switch
-        aria-label={label}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}
         trackColor={{false: colors.controlBorder, true: colors.primary}}
         thumbColor={colors.onPrimary}
-        activeThumbColor={colors.onPrimary}
       />
     </View>
   );

@@ -40,6 +40,8 @@ export function TextField({
           placeholderTextColor={colors.secondaryText}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // iOS scrolls a multiline input above the keyboard only if it does not scroll itself.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,

@@ -1,5 +1,5 @@
 import {useEffect, useRef} from 'react';
-import {View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import BottomSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -14,6 +14,9 @@ const MODAL_PROPS = {
   supportedOrientations: ['portrait', 'portrait-upside-down', 'landscape'],
 };
 
+// The default on Android, 'height', keeps the first layout's height after a rotation.
+const AVOIDING_VIEW_PROPS = {behavior: 'padding'};
+
 /**
  * A bottom sheet that is open while it is mounted. Its height follows its
  * content, unless `isTall` fixes it for a list.
@@ -25,6 +28,7 @@ export function Sheet({title, onClose, isTall, footer, children}) {
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
 
   useEffect(() => {
+    Keyboard.dismiss();
     sheetRef.current.open();
   }, []);
 
@@ -36,6 +40,7 @@ export function Sheet({title, onClose, isTall, footer, children}) {
       closeDuration={0}
       closeOnPressBack
       customModalProps={MODAL_PROPS}
+      customAvoidingViewProps={AVOIDING_VIEW_PROPS}
       customStyles={{
         wrapper: styles.wrapper,
         container: [styles.container, isTall && styles.tall, {paddingBottom}],

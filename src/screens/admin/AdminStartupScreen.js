@@ -26,7 +26,8 @@ export function AdminStartupScreen({query}) {
         <ActivityIndicator
           size="large"
           color={colors.primaryText}
-          aria-label={t('common.loading')}
+          accessible
+          accessibilityLabel={t('common.loading')}
         />
       )}
     </View>
