@@ -1,8 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {useMutation} from '@tanstack/react-query';
+import {useErrorToast} from '@hooks/useErrorToast';
 import {useServices} from '@providers/ServicesProvider';
-import {useToast} from '@providers/ToastProvider';
-import {getErrorMessage} from '@utils/getErrorMessage';
 import {readDataUrl} from '@utils/readDataUrl';
 
 // On Android, the Blob of a response has no type.
@@ -16,8 +14,7 @@ const MIME_TYPES_BY_EXTENSION = {
  * The variables are `path`, `filename` and the options of the request.
  */
 export function useShareDownload() {
-  const {t} = useTranslation();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const {sendAdminRequest, adapters} = useServices();
   return useMutation({
     async mutationFn({path, filename, ...options}) {
@@ -29,6 +26,6 @@ export function useShareDownload() {
       const mimeType = MIME_TYPES_BY_EXTENSION[filename.split('.').pop()];
       await adapters.shareFile({filename, mimeType, base64});
     },
-    onError: error => showToast(getErrorMessage(t, error), 'danger'),
+    onError: showErrorToast,
   });
 }

@@ -1,11 +1,12 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormik} from 'formik';
+import {useToast} from '@providers/ToastProvider';
 import {getErrorMessage} from '@utils/getErrorMessage';
 
 /**
  * A Formik form whose onSubmit calls the API. A refusal keeps the values, and
- * shows beside its field or as `submitError`.
+ * shows beside its field or as `submitError`, or in a toast if the user has left.
  *
  * @param {object} options Formik's options, plus:
  * @param {Record<string, string>} [options.fieldsByErrorCode] Such as {badge_in_use: 'badgeId'}.
@@ -19,15 +20,26 @@ export function useApiForm({
   ...formikOptions
 }) {
   const {t} = useTranslation();
+  const showToast = useToast();
+  const isMountedRef = useRef(false);
   const [serverErrors, setServerErrors] = useState({});
   const [submitError, setSubmitError] = useState(null);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   function showError(error, values) {
     const message = describeError?.(error) ?? getErrorMessage(t, error);
     const invalidNames = Object.keys(error.fieldErrors ?? {}).filter(
       name => name in values,
     );
-    if (error.code in fieldsByErrorCode) {
+    if (!isMountedRef.current) {
+      showToast(t('common.notSaved', {message}), 'danger');
+    } else if (error.code in fieldsByErrorCode) {
       setServerErrors({[fieldsByErrorCode[error.code]]: message});
     } else if (invalidNames.length > 0) {
       const entries = invalidNames.map(name => [name, t('validation.invalid')]);
@@ -70,5 +82,9 @@ export function useApiForm({
     }
   }
 
-  return {...formik, submitForm, submitError, getInputProps};
+  const hasFieldErrors =
+    (formik.submitCount > 0 && !formik.isValid) ||
+    Object.values(serverErrors).some(Boolean);
+
+  return {...formik, submitForm, submitError, hasFieldErrors, getInputProps};
 }

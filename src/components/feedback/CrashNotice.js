@@ -1,7 +1,7 @@
-import {useEffect} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
+import {useTimeout} from '@hooks/useTimeout';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {EmptyState} from './EmptyState';
 
@@ -12,10 +12,7 @@ export function CrashNotice({onRestart}) {
   const {t} = useTranslation();
   const styles = useStyles();
 
-  useEffect(() => {
-    const timer = setTimeout(onRestart, RESTART_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [onRestart]);
+  useTimeout(RESTART_DELAY_MS, onRestart);
 
   return (
     <View style={styles.container}>

@@ -21,14 +21,15 @@ export function FormScreen({
 }) {
   const {t} = useTranslation();
   useDiscardGuard(form.dirty && !form.isSubmitting && !isClosing);
+  // An invalid field can be scrolled out of view, so the footer says so too.
+  const errorMessage =
+    form.submitError ?? (form.hasFieldErrors && t('validation.summary'));
   return (
     <Screen
       maxWidth={maxWidth}
       footer={
         <>
-          {form.submitError && (
-            <Banner tone="danger" message={form.submitError} />
-          )}
+          {errorMessage && <Banner tone="danger" message={errorMessage} />}
           <Button
             label={submitLabel ?? t('common.save')}
             variant={submitVariant}

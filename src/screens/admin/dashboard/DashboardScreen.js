@@ -1,11 +1,10 @@
-import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useDashboard} from '@api/dashboard';
 import {Pill} from '@components/display/Pill';
 import {QueryContent} from '@components/feedback/QueryContent';
 import {Screen} from '@components/layout/Screen';
 import {ScrollContent} from '@components/layout/ScrollContent';
-import {SPACING} from '@constants/theme';
+import {TwoColumns} from '@components/layout/TwoColumns';
 import {useCurrentTime} from '@hooks/useCurrentTime';
 import {useFormatters} from '@hooks/useFormatters';
 import {useLayout} from '@hooks/useLayout';
@@ -17,13 +16,13 @@ import {SetupChecklist} from './SetupChecklist';
 import {StatCards} from './StatCards';
 
 const MINUTE_MS = 60_000;
-const TWO_COLUMN_MIN_WIDTH = 1080;
+const MIN_TWO_COLUMN_WIDTH = 1080;
 
 export function DashboardScreen() {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatLongDate, formatTime} = useFormatters();
-  const hasTwoColumns = useLayout().width >= TWO_COLUMN_MIN_WIDTH;
+  const hasTwoColumns = useLayout().width >= MIN_TWO_COLUMN_WIDTH;
   const now = useCurrentTime(MINUTE_MS);
   const query = useDashboard();
   const isLive = useIsLive() && !query.isError;
@@ -32,17 +31,21 @@ export function DashboardScreen() {
     if (!dashboard.setup.hasPunch) {
       return <SetupChecklist setup={dashboard.setup} />;
     }
-    const cardStyle = hasTwoColumns && styles.column;
+    const fillStyle = hasTwoColumns && styles.fill;
     return (
       <>
         <StatCards counts={dashboard.counts} isSingleRow={hasTwoColumns} />
-        <View style={[styles.cards, hasTwoColumns && styles.columns]}>
-          <AttentionCard dashboard={dashboard} style={cardStyle} />
-          <LatestPunchesCard
-            punches={dashboard.latestPunches}
-            style={cardStyle}
-          />
-        </View>
+        <TwoColumns
+          isSideBySide={hasTwoColumns}
+          style={fillStyle}
+          left={<AttentionCard dashboard={dashboard} style={fillStyle} />}
+          right={
+            <LatestPunchesCard
+              punches={dashboard.latestPunches}
+              style={fillStyle}
+            />
+          }
+        />
       </>
     );
   }
@@ -65,8 +68,4 @@ export function DashboardScreen() {
   );
 }
 
-const useStyles = createStyleHook(() => ({
-  cards: {gap: SPACING.lg},
-  columns: {flexGrow: 1, flexDirection: 'row'},
-  column: {flex: 1},
-}));
+const useStyles = createStyleHook(() => ({fill: {flexGrow: 1}}));

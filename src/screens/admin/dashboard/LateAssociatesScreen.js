@@ -8,6 +8,7 @@ import {PagedList} from '@components/layout/PagedList';
 import {Screen} from '@components/layout/Screen';
 import {SIZES} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
+import {joinDetails} from '@utils/joinDetails';
 import {getClockInDestination} from './attentionItems';
 
 export function LateAssociatesScreen({navigation}) {
@@ -36,9 +37,7 @@ export function LateAssociatesScreen({navigation}) {
           <ListRow
             leading={<Avatar name={shift.associate.displayName} />}
             title={shift.associate.displayName}
-            subtitle={[formatShiftTimes(shift), shift.job?.name]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={joinDetails([formatShiftTimes(shift), shift.job?.name])}
             onPress={() => navigation.navigate(...getClockInDestination(shift))}
           />
         )}

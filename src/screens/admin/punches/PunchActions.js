@@ -2,20 +2,21 @@ import {useTranslation} from 'react-i18next';
 import {useReviewPunch} from '@api/punches';
 import {Button} from '@components/buttons/Button';
 import {Row} from '@components/layout/Row';
+import {useErrorToast} from '@hooks/useErrorToast';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {useToast} from '@providers/ToastProvider';
-import {getErrorMessage} from '@utils/getErrorMessage';
 
 export function PunchActions({punch, onCorrect}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const reviewPunch = useReviewPunch();
 
   function markReviewed() {
     reviewPunch.mutate(punch.id, {
       onSuccess: () => showToast(t('punches.review.done', {count: 1})),
-      onError: error => showToast(getErrorMessage(t, error), 'danger'),
+      onError: showErrorToast,
     });
   }
 

@@ -4,6 +4,7 @@ import {ListRow} from '@components/cards/ListRow';
 import {AppText} from '@components/display/AppText';
 import {IconChip} from '@components/display/IconChip';
 import {useFormatters} from '@hooks/useFormatters';
+import {joinDetails} from '@utils/joinDetails';
 import {formatPunch} from './punchText';
 
 const EVENT_ICONS = {
@@ -41,7 +42,7 @@ export function PunchHistoryCard({versions}) {
             tone={version.superseded ? 'neutral' : 'info'}
           />
         }
-        title={values.filter(Boolean).join(' · ')}
+        title={joinDetails(values)}
         hasDivider>
         {Boolean(version.reason) && <AppText>“{version.reason}”</AppText>}
         <AppText variant="caption" color="secondaryText">

@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {useNavigation} from '@react-navigation/native';
 import * as yup from 'yup';
 import {useEditPunch} from '@api/punches';
 import {useApiForm} from '@hooks/useApiForm';
+import {useCloseWithToast} from '@hooks/useCloseWithToast';
 import {useFormatters} from '@hooks/useFormatters';
 import {useConfirm} from '@providers/ConfirmProvider';
-import {useToast} from '@providers/ToastProvider';
 import {buildFieldSchema} from '@utils/fieldSchemas';
 import {formatPunch} from './punchText';
 
@@ -23,9 +22,8 @@ export function usePunchForm({
   successMessage,
 }) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const formatters = useFormatters();
-  const showToast = useToast();
+  const closeWithToast = useCloseWithToast();
   const requestConfirmation = useConfirm();
   const editPunch = useEditPunch();
 
@@ -69,8 +67,7 @@ export function usePunchForm({
     async onSubmit(values) {
       const body = {...buildBody(values), reason: values.reason};
       if (await editPunch.mutateAsync({punchId, body, confirmRejections})) {
-        showToast(successMessage);
-        navigation.goBack();
+        closeWithToast(successMessage);
       }
     },
   });

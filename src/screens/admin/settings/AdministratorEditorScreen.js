@@ -1,15 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import * as yup from 'yup';
 import {useAccount, useDeleteAdmin, useSaveAdmin} from '@api/accounts';
-import {Button} from '@components/buttons/Button';
+import {DestructiveButton} from '@components/buttons/DestructiveButton';
 import {Card} from '@components/cards/Card';
 import {EmailField} from '@components/inputs/EmailField';
 import {PasswordField} from '@components/inputs/PasswordField';
 import {FormScreen} from '@components/layout/FormScreen';
 import {OptionRow} from '@components/sheets/OptionRow';
 import {useApiForm} from '@hooks/useApiForm';
-import {useConfirmedAction} from '@hooks/useConfirmedAction';
-import {useToast} from '@providers/ToastProvider';
+import {useCloseWithToast} from '@hooks/useCloseWithToast';
 import {buildFieldSchema} from '@utils/fieldSchemas';
 
 const ROLES = ['admin', 'owner'];
@@ -22,10 +21,9 @@ function buildCredentialsSchema(t) {
 }
 
 /** Edits the route parameter `admin`, or adds an administrator without it. */
-export function AdministratorEditorScreen({navigation, route}) {
+export function AdministratorEditorScreen({route}) {
   const {t} = useTranslation();
-  const showToast = useToast();
-  const runConfirmedAction = useConfirmedAction();
+  const closeWithToast = useCloseWithToast();
   const account = useAccount();
   const saveAdmin = useSaveAdmin();
   const deleteAdmin = useDeleteAdmin();
@@ -39,28 +37,15 @@ export function AdministratorEditorScreen({navigation, route}) {
     fieldsByErrorCode: {email_in_use: 'email'},
     async onSubmit(values) {
       const {email} = await saveAdmin.mutateAsync({...values, id: admin?.id});
-      showToast(t(`accounts.editor.${admin ? 'saved' : 'added'}`, {email}));
-      navigation.goBack();
+      closeWithToast(
+        t(`accounts.editor.${admin ? 'saved' : 'added'}`, {email}),
+      );
     },
   });
 
-  function confirmRemoval() {
-    const {id, email} = admin;
-    const messageKey = id === account.id ? 'ownMessage' : 'message';
-    runConfirmedAction(
-      {
-        icon: 'account-remove-outline',
-        title: t('accounts.removal.title'),
-        message: t(`accounts.removal.${messageKey}`, {email}),
-        confirmLabel: t('accounts.removal.confirm'),
-        isDestructive: true,
-      },
-      async () => {
-        await deleteAdmin.mutateAsync(id);
-        showToast(t('accounts.removal.removed', {email}));
-        navigation.goBack();
-      },
-    );
+  async function removeAdmin() {
+    await deleteAdmin.mutateAsync(admin.id);
+    closeWithToast(t('accounts.removal.removed', {email: admin.email}));
   }
 
   return (
@@ -93,12 +78,17 @@ export function AdministratorEditorScreen({navigation, route}) {
         ))}
       </Card>
       {admin && (
-        <Button
-          variant="dangerOutline"
+        <DestructiveButton
           icon="account-remove-outline"
           label={t('accounts.removal.action')}
+          title={t('accounts.removal.title')}
+          message={t(
+            `accounts.removal.${admin.id === account.id ? 'ownMessage' : 'message'}`,
+            {email: admin.email},
+          )}
+          confirmLabel={t('accounts.removal.confirm')}
           isLoading={deleteAdmin.isPending}
-          onPress={confirmRemoval}
+          onConfirm={removeAdmin}
         />
       )}
     </FormScreen>

@@ -9,13 +9,13 @@ import {NewPasswordField} from '@components/inputs/NewPasswordField';
 import {PasswordField} from '@components/inputs/PasswordField';
 import {FormScreen} from '@components/layout/FormScreen';
 import {useApiForm} from '@hooks/useApiForm';
-import {useToast} from '@providers/ToastProvider';
+import {useCloseWithToast} from '@hooks/useCloseWithToast';
 import {selectRegistration} from '@store/kioskSlice';
 import {buildFieldSchema} from '@utils/fieldSchemas';
 
-export function ChangePasswordScreen({navigation}) {
+export function ChangePasswordScreen() {
   const {t} = useTranslation();
-  const showToast = useToast();
+  const closeWithToast = useCloseWithToast();
   const changePassword = useChangePassword();
   const newPasswordRef = useRef(null);
   // A kiosk is shared, so its password manager must not offer to save these.
@@ -31,8 +31,7 @@ export function ChangePasswordScreen({navigation}) {
     fieldsByErrorCode: {wrong_password: 'currentPassword'},
     async onSubmit(values) {
       await changePassword.mutateAsync(values);
-      showToast(t('accounts.passwordChanged'));
-      navigation.goBack();
+      closeWithToast(t('accounts.passwordChanged'));
     },
   });
   return (

@@ -1,43 +1,40 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useNavigation} from '@react-navigation/native';
 import * as yup from 'yup';
 import {useSaveSettings, useSettings} from '@api/settings';
 import {useApiForm} from '@hooks/useApiForm';
-import {useToast} from '@providers/ToastProvider';
+import {useCloseWithToast} from '@hooks/useCloseWithToast';
 import {buildFieldSchema} from '@utils/fieldSchemas';
+import {pickChangedFields} from '@utils/pickChangedFields';
 
 /**
- * A form over the organization's settings. It sends only the changed fields,
- * so that it keeps what another administrator saved in the meantime.
+ * A form over the organization's settings, which sends only the changed fields.
  *
  * @param {string[]} textFieldNames The fields that are typed and need validation.
+ * @param {Record<string, yup.Schema>} [otherSchemas] By field name.
  */
-export function useSettingsForm(textFieldNames) {
+export function useSettingsForm(textFieldNames, otherSchemas) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const showToast = useToast();
+  const closeWithToast = useCloseWithToast();
   const saveSettings = useSaveSettings();
   const [initialValues] = useState(useSettings().data);
-  const validationSchema = yup.object(
-    Object.fromEntries(
-      textFieldNames.map(name => [
-        name,
-        buildFieldSchema(t, `SettingsUpdate.${name}`),
-      ]),
-    ),
-  );
+  const textSchemas = textFieldNames.map(name => [
+    name,
+    buildFieldSchema(t, `SettingsUpdate.${name}`),
+  ]);
+  const validationSchema = yup.object({
+    ...Object.fromEntries(textSchemas),
+    ...otherSchemas,
+  });
 
   const form = useApiForm({
     initialValues,
     validationSchema,
     async onSubmit(values) {
-      const changes = Object.entries(validationSchema.cast(values)).filter(
-        ([name, value]) => value !== initialValues[name],
+      await saveSettings.mutateAsync(
+        pickChangedFields(validationSchema.cast(values), initialValues),
       );
-      await saveSettings.mutateAsync(Object.fromEntries(changes));
-      showToast(t('settings.saved'));
-      navigation.goBack();
+      closeWithToast(t('settings.saved'));
     },
   });
 
@@ -48,11 +45,5 @@ export function useSettingsForm(textFieldNames) {
     ...form.getInputProps(name),
   });
 
-  // An invalid field can be scrolled out of view, so the footer says so too.
-  const isRefused = form.submitCount > 0 && !form.isValid;
-  const submitError = isRefused
-    ? t('errors.validation_failed')
-    : form.submitError;
-
-  return {...form, getSettingProps, submitError};
+  return {...form, getSettingProps};
 }
