@@ -109,3 +109,16 @@ test('adds a missing clock-out from Needs attention', async ({
 
   await expect(app.getButton('Working: 0')).toBeVisible();
 });
+
+test('Working clears an earlier search', async ({app, organization}) => {
+  await clockIn(organization, 1);
+  await app.signIn(organization);
+  await app.openTab('Associates');
+  await app.getInput('Search').pressSequentially('Nobody');
+  await app.getText('No matches').waitFor();
+  await app.openTab('Dashboard');
+
+  await app.getButton('Working: 1').click();
+
+  await expect(app.getInput('Search')).toHaveValue('');
+});

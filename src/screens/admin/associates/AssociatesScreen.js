@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAssociates} from '@api/associates';
 import {Button} from '@components/buttons/Button';
@@ -20,11 +19,13 @@ const QUERIES_BY_FILTER = {
   inactive: {active: false},
 };
 
-/** The route parameter `filter` is a key of QUERIES_BY_FILTER. */
+/**
+ * The route parameters are `filter`, a key of QUERIES_BY_FILTER, and `search`,
+ * so that a link to a filter also clears the search.
+ */
 export function AssociatesScreen({navigation, route}) {
   const {t} = useTranslation();
-  const filter = route.params?.filter ?? 'all';
-  const [search, setSearch] = useState('');
+  const {filter = 'all', search = ''} = route.params ?? {};
   const debouncedSearch = useDebouncedValue(search);
   const query = useAssociates({
     ...QUERIES_BY_FILTER[filter],
@@ -81,7 +82,7 @@ export function AssociatesScreen({navigation, route}) {
           <SearchField
             placeholder={t('common.searchAssociates')}
             value={search}
-            onChange={setSearch}
+            onChange={value => navigation.setParams({search: value})}
           />
           <TopTabs
             value={filter}

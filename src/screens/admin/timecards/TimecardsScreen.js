@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useTimecards, useTimecardSummary} from '@api/timecards';
@@ -31,14 +30,13 @@ function formatFilterLabel(t, filter, summary) {
   return count ? `${label} (${count})` : label;
 }
 
-/** The route parameters are `date`, and `filter`, a key of QUERIES_BY_FILTER. */
+/** The route parameters are `date`, `search` and `filter`, a key of QUERIES_BY_FILTER. */
 export function TimecardsScreen({navigation, route}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {isWide, isLandscape} = useLayout();
   const period = useSelectedPeriod();
-  const filter = route.params?.filter ?? 'all';
-  const [search, setSearch] = useState('');
+  const {filter = 'all', search = ''} = route.params ?? {};
   const debouncedSearch = useDebouncedValue(search);
   const listQuery = useTimecards(period.range, {
     ...QUERIES_BY_FILTER[filter],
@@ -80,7 +78,7 @@ export function TimecardsScreen({navigation, route}) {
             <SearchField
               placeholder={t('common.searchAssociates')}
               value={search}
-              onChange={setSearch}
+              onChange={value => navigation.setParams({search: value})}
               style={isInline && styles.inlineControl}
             />
           </View>
