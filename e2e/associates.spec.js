@@ -118,3 +118,42 @@ test('opens only the punches of the associate', async ({app, organization}) => {
   await expect(app.getText('Clock in')).toHaveCount(1);
   await expect(app.getText('Jon Weber')).toBeHidden();
 });
+
+test("keeps another administrator's change to the badge ID", async ({
+  app,
+  organization,
+}) => {
+  const associate = await organization.createAssociate();
+  const path = `/associates/${associate.id}`;
+  await openEditor(app, organization, associate);
+  await app.getInput('Name').fill('Maya Weber');
+  await organization.api.patch(path, {badgeId: '9009'});
+
+  await app.getButton('Save').click();
+
+  await app.getText('Maya Weber saved').waitFor();
+  expect((await organization.api.get(path)).badgeId).toBe('9009');
+});
+
+test('reports a save that fails after leaving the editor', async ({
+  app,
+  organization,
+}) => {
+  await openEditor(app, organization, await organization.createAssociate());
+  const pendingRoute = new Promise(resolve => {
+    app.page.route('**/associates/*', route =>
+      route.request().method() === 'PATCH' ? resolve(route) : route.fallback(),
+    );
+  });
+  await app.getInput('Name').fill('Maya Weber');
+  await app.getButton('Save').click();
+  const route = await pendingRoute;
+  await app.getButton('Back').click();
+  await app.getInput('Name').waitFor({state: 'detached'});
+
+  await route.abort();
+
+  await expect(
+    app.getText('Your changes were not saved. No connection'),
+  ).toBeVisible();
+});

@@ -120,3 +120,20 @@ test('recomputes hours after a change of the overtime rule', async ({app}) => {
   await expect(getTimecardRow(app, 'Maya Santos')).toBeVisible();
   await expect(app.getText('2:30')).toHaveCount(0);
 });
+
+test("pay settings keep an edit and another administrator's change", async ({
+  app,
+  organization,
+}) => {
+  await app.getButton('Pay settings').click();
+  await app.getInput('Longest paid break (minutes)').fill('15');
+  await organization.api.patch('/settings', {overtimeRule: 'none'});
+
+  await app.getButton('Save').click();
+
+  await app.getText('Settings saved').waitFor();
+  expect(await organization.api.get('/settings')).toMatchObject({
+    paidBreakMaxMinutes: 15,
+    overtimeRule: 'none',
+  });
+});

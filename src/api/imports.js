@@ -1,6 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
 import {useServices} from '@providers/ServicesProvider';
 import {ApiError} from './ApiError';
+import {useShareDownload} from './downloads';
 import {useAdminMutation} from './queryHooks';
 
 /** @typedef {import('./schema').components['schemas']['ImportResponse']} ImportResult */
@@ -42,4 +44,16 @@ export function useImportAssociates() {
   return useAdminMutation((sendAdminRequest, file) =>
     sendImport(sendAdminRequest, file, false),
   );
+}
+
+export function useShareImportTemplate() {
+  const {t, i18n} = useTranslation();
+  const {mutate, isPending} = useShareDownload();
+  const shareTemplate = () =>
+    mutate({
+      path: '/associates/import-template',
+      params: {query: {language: i18n.language}},
+      filename: t('importing.intro.templateFilename'),
+    });
+  return {shareTemplate, isSharing: isPending};
 }

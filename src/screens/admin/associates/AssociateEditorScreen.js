@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import * as yup from 'yup';
 import {useDeleteAssociate, useSaveAssociate} from '@api/associates';
-import {Button} from '@components/buttons/Button';
+import {DestructiveButton} from '@components/buttons/DestructiveButton';
 import {FormScreen} from '@components/layout/FormScreen';
 import {useApiForm} from '@hooks/useApiForm';
-import {useConfirmedAction} from '@hooks/useConfirmedAction';
-import {useToast} from '@providers/ToastProvider';
+import {useCloseWithToast} from '@hooks/useCloseWithToast';
 import {buildFieldSchema} from '@utils/fieldSchemas';
+import {pickChangedFields} from '@utils/pickChangedFields';
 import {AssociateFields} from './AssociateFields';
 import {AssociateStatusCard} from './AssociateStatusCard';
 import {QrCodeCard} from './QrCodeCard';
@@ -25,10 +25,9 @@ function buildValidationSchema(t) {
 }
 
 /** Edits the route parameter `associate`, or creates an associate without it. */
-export function AssociateEditorScreen({navigation, route}) {
+export function AssociateEditorScreen({route}) {
   const {t} = useTranslation();
-  const showToast = useToast();
-  const runConfirmedAction = useConfirmedAction();
+  const closeWithToast = useCloseWithToast();
   const saveAssociate = useSaveAssociate();
   const deleteAssociate = useDeleteAssociate();
   const associate = route.params?.associate;
@@ -43,39 +42,32 @@ export function AssociateEditorScreen({navigation, route}) {
     },
     validationSchema: buildValidationSchema(t),
     fieldsByErrorCode: {badge_in_use: 'badgeId'},
-    async onSubmit(values) {
-      const {displayName} = await saveAssociate.mutateAsync({
+    async onSubmit({isReactivating, ...values}) {
+      const body = {
         ...values,
-        id: associate?.id,
         email: values.email.trim() || null,
         payrollId: values.payrollId.trim() || null,
+      };
+      const {displayName} = await saveAssociate.mutateAsync({
+        ...pickChangedFields(body, associate),
+        // The associate can have been deactivated after this screen opened.
+        ...(isReactivating && {active: values.active}),
+        id: associate?.id,
       });
-      showToast(t('associates.editor.saved', {name: displayName}));
-      navigation.goBack();
+      closeWithToast(t('associates.editor.saved', {name: displayName}));
     },
   });
 
   async function reactivateAssociate() {
-    await form.setFieldValue('active', true);
+    await form.setValues({...form.values, active: true, isReactivating: true});
     form.submitForm();
   }
 
-  function confirmDeletion() {
-    const name = associate.displayName;
-    runConfirmedAction(
-      {
-        icon: 'trash-can-outline',
-        title: t('associates.deletion.title', {name}),
-        message: t('associates.deletion.message'),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      },
-      async () => {
-        const {deleted} = await deleteAssociate.mutateAsync(associate.id);
-        const outcome = deleted ? 'deleted' : 'deactivated';
-        showToast(t(`associates.deletion.${outcome}`, {name}));
-        navigation.goBack();
-      },
+  async function removeAssociate() {
+    const {deleted} = await deleteAssociate.mutateAsync(associate.id);
+    const outcome = deleted ? 'deleted' : 'deactivated';
+    closeWithToast(
+      t(`associates.deletion.${outcome}`, {name: associate.displayName}),
     );
   }
 
@@ -94,12 +86,12 @@ export function AssociateEditorScreen({navigation, route}) {
       <AssociateFields form={form} />
       {associate && <QrCodeCard associate={associate} />}
       {associate && (
-        <Button
-          variant="dangerOutline"
-          icon="trash-can-outline"
+        <DestructiveButton
           label={t('associates.deletion.action')}
+          title={t('associates.deletion.title', {name: associate.displayName})}
+          message={t('associates.deletion.message')}
           isLoading={deleteAssociate.isPending}
-          onPress={confirmDeletion}
+          onConfirm={removeAssociate}
         />
       )}
     </FormScreen>

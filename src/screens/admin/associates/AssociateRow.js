@@ -3,6 +3,7 @@ import {ListRow} from '@components/cards/ListRow';
 import {Avatar} from '@components/display/Avatar';
 import {Pill} from '@components/display/Pill';
 import {STATUS_TONES} from '@constants/punches';
+import {joinDetails} from '@utils/joinDetails';
 
 /** @param {{associate: import('@api/associates').Associate}} props */
 export function AssociateRow({associate, onPress}) {
@@ -13,9 +14,10 @@ export function AssociateRow({associate, onPress}) {
     <ListRow
       leading={<Avatar name={displayName} tone={active ? 'info' : 'neutral'} />}
       title={displayName}
-      subtitle={[t('common.badgeNumber', {badgeId}), currentJob?.name]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails([
+        t('common.badgeNumber', {badgeId}),
+        currentJob?.name,
+      ])}
       trailing={
         <Pill label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />
       }

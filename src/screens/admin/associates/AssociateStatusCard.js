@@ -8,6 +8,7 @@ import {STATUS_TONES} from '@constants/punches';
 import {ROUTES} from '@constants/routes';
 import {useFormatters} from '@hooks/useFormatters';
 import {useOpenTab} from '@hooks/useOpenTab';
+import {joinDetails} from '@utils/joinDetails';
 
 const STATUS_ICONS = {
   working: 'account-check-outline',
@@ -48,9 +49,7 @@ export function AssociateStatusCard({associate, isSaving, onReactivate}) {
             tone={STATUS_TONES[status] ?? 'neutral'}
           />
         }
-        title={[t(`statuses.${status}`), currentJob?.name]
-          .filter(Boolean)
-          .join(' · ')}
+        title={joinDetails([t(`statuses.${status}`), currentJob?.name])}
         subtitle={describeStatus()}
         trailing={
           !active && (

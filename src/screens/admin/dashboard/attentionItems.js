@@ -63,7 +63,7 @@ function buildOfflineDeviceItem(t, formatters, device) {
   return {
     key: device.id,
     title: device.label,
-    subtitle: t('dashboard.attention.lastSeen', {
+    subtitle: t('devices.row.lastSeen', {
       time: formatters.formatRelativeTime(device.lastSeenAt),
     }),
     icon: 'tablet',

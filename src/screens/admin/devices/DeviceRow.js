@@ -4,6 +4,7 @@ import {AppText} from '@components/display/AppText';
 import {IconChip} from '@components/display/IconChip';
 import {Pill} from '@components/display/Pill';
 import {useFormatters} from '@hooks/useFormatters';
+import {joinDetails} from '@utils/joinDetails';
 import {
   DEVICE_STATE_STYLES,
   formatRegistrationCode,
@@ -24,9 +25,7 @@ export function DeviceRow({device, onPress}) {
     <ListRow
       leading={<IconChip icon={icon} tone={tone} />}
       title={label ?? t('devices.newTablet')}
-      subtitle={[site.name, appVersion && `v${appVersion}`]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails([site.name, appVersion && `v${appVersion}`])}
       trailing={<Pill label={t(`devices.states.${state}`)} tone={tone} />}
       hasChevron={false}
       onPress={onPress}>

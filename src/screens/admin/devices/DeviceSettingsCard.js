@@ -6,14 +6,15 @@ import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
 import {IconChip} from '@components/display/IconChip';
 import {OptionSheet} from '@components/sheets/OptionSheet';
+import {useErrorToast} from '@hooks/useErrorToast';
 import {useToast} from '@providers/ToastProvider';
-import {getErrorMessage} from '@utils/getErrorMessage';
 import {NameSheet} from './NameSheet';
 
 /** Renames a device and moves it to another site. */
 export function DeviceSettingsCard({device}) {
   const {t} = useTranslation();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const saveDevice = useSaveDevice();
   const sites = useSites().data ?? [device.site];
   const [editedField, setEditedField] = useState(null);
@@ -26,7 +27,7 @@ export function DeviceSettingsCard({device}) {
       {
         onSuccess: ({site}) =>
           showToast(t('devices.detail.moved', {site: site.name})),
-        onError: error => showToast(getErrorMessage(t, error), 'danger'),
+        onError: showErrorToast,
       },
     );
   }

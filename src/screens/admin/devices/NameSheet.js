@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import * as yup from 'yup';
+import {ScrollView} from 'react-native';
 import {Button} from '@components/buttons/Button';
 import {Banner} from '@components/feedback/Banner';
 import {TextField} from '@components/inputs/TextField';
@@ -37,14 +38,16 @@ export function NameSheet({
           onPress={form.submitForm}
         />
       }>
-      <TextField
-        label={t('devices.name')}
-        hint={hint}
-        autoFocus
-        enterKeyHint="done"
-        onSubmitEditing={form.submitForm}
-        {...form.getInputProps('name')}
-      />
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <TextField
+          label={t('devices.name')}
+          hint={hint}
+          autoFocus
+          enterKeyHint="done"
+          onSubmitEditing={form.submitForm}
+          {...form.getInputProps('name')}
+        />
+      </ScrollView>
       {form.submitError && <Banner tone="danger" message={form.submitError} />}
     </Sheet>
   );

@@ -1,16 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {useNavigation} from '@react-navigation/native';
 import {useRetireDevice} from '@api/devices';
-import {Button} from '@components/buttons/Button';
-import {useConfirmedAction} from '@hooks/useConfirmedAction';
-import {useToast} from '@providers/ToastProvider';
+import {DestructiveButton} from '@components/buttons/DestructiveButton';
+import {useCloseWithToast} from '@hooks/useCloseWithToast';
 
 /** Retires a registered device or cancels a pending one's code, and leaves the screen. */
 export function RetireDeviceButton({device}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const showToast = useToast();
-  const runConfirmedAction = useConfirmedAction();
+  const closeWithToast = useCloseWithToast();
   const retireDevice = useRetireDevice();
   const section = device.status === 'pending' ? 'cancellation' : 'retirement';
   const getText = key =>
@@ -19,31 +15,21 @@ export function RetireDeviceButton({device}) {
       count: device.unsentCount,
     });
 
-  function confirmRetirement() {
-    runConfirmedAction(
-      {
-        icon: 'cancel',
-        title: getText('title'),
-        message: getText('message'),
-        confirmLabel: getText('confirm'),
-        cancelLabel: getText('keep'),
-        isDestructive: true,
-      },
-      async () => {
-        await retireDevice.mutateAsync(device.id);
-        showToast(getText('done'));
-        navigation.goBack();
-      },
-    );
+  async function sendRetirement() {
+    await retireDevice.mutateAsync(device.id);
+    closeWithToast(getText('done'));
   }
 
   return (
-    <Button
-      variant="dangerOutline"
+    <DestructiveButton
       icon="cancel"
       label={getText('action')}
+      title={getText('title')}
+      message={getText('message')}
+      confirmLabel={getText('confirm')}
+      cancelLabel={getText('keep')}
       isLoading={retireDevice.isPending}
-      onPress={confirmRetirement}
+      onConfirm={sendRetirement}
     />
   );
 }

@@ -7,15 +7,16 @@ import {SwitchField} from '@components/inputs/SwitchField';
 import {TextField} from '@components/inputs/TextField';
 import {FormScreen} from '@components/layout/FormScreen';
 import {useApiForm} from '@hooks/useApiForm';
-import {useToast} from '@providers/ToastProvider';
+import {useCloseWithToast} from '@hooks/useCloseWithToast';
 import {buildFieldSchema} from '@utils/fieldSchemas';
+import {pickChangedFields} from '@utils/pickChangedFields';
 
 const JOB_TYPES = ['job', 'costCenter'];
 
 /** Edits the route parameter `job`, or creates one of the route parameter `type`. */
-export function JobEditorScreen({navigation, route}) {
+export function JobEditorScreen({route}) {
   const {t} = useTranslation();
-  const showToast = useToast();
+  const closeWithToast = useCloseWithToast();
   const saveJob = useSaveJob();
   const {job, type = 'job'} = route.params ?? {};
 
@@ -27,9 +28,11 @@ export function JobEditorScreen({navigation, route}) {
     }),
     fieldsByErrorCode: {job_code_in_use: 'code'},
     async onSubmit(values) {
-      const {name} = await saveJob.mutateAsync(values);
-      showToast(t('jobs.editor.saved', {name}));
-      navigation.goBack();
+      const {name} = await saveJob.mutateAsync({
+        ...pickChangedFields(values, job),
+        id: job?.id,
+      });
+      closeWithToast(t('jobs.editor.saved', {name}));
     },
   });
 

@@ -1,14 +1,13 @@
-import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useDeleteQuestion, useSaveQuestion} from '@api/questions';
-import {Button} from '@components/buttons/Button';
+import {DestructiveButton} from '@components/buttons/DestructiveButton';
 import {FormScreen} from '@components/layout/FormScreen';
-import {SIZES, SPACING} from '@constants/theme';
+import {TwoColumns} from '@components/layout/TwoColumns';
+import {SIZES} from '@constants/theme';
 import {useApiForm} from '@hooks/useApiForm';
-import {useConfirmedAction} from '@hooks/useConfirmedAction';
+import {useCloseWithToast} from '@hooks/useCloseWithToast';
 import {useLayout} from '@hooks/useLayout';
-import {createStyleHook} from '@providers/ThemeProvider';
-import {useToast} from '@providers/ToastProvider';
+import {pickChangedFields} from '@utils/pickChangedFields';
 import {QuestionContentCard} from './QuestionContentCard';
 import {
   buildInitialValues,
@@ -19,12 +18,10 @@ import {QuestionPreview} from './QuestionPreview';
 import {QuestionRulesCard} from './QuestionRulesCard';
 
 /** Edits the route parameter `question`, or creates a question without it. */
-export function QuestionEditorScreen({navigation, route}) {
+export function QuestionEditorScreen({route}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const {isWide} = useLayout();
-  const showToast = useToast();
-  const runConfirmedAction = useConfirmedAction();
+  const closeWithToast = useCloseWithToast();
   const saveQuestion = useSaveQuestion();
   const deleteQuestion = useDeleteQuestion();
   const question = route.params?.question;
@@ -33,30 +30,19 @@ export function QuestionEditorScreen({navigation, route}) {
     initialValues: buildInitialValues(question),
     validationSchema: buildValidationSchema(t),
     async onSubmit(values) {
-      await saveQuestion.mutateAsync(buildQuestion(values));
-      showToast(t('questions.editor.saved'));
-      navigation.goBack();
+      await saveQuestion.mutateAsync({
+        ...pickChangedFields(buildQuestion(values), question),
+        id: question?.id,
+      });
+      closeWithToast(t('questions.editor.saved'));
     },
   });
 
-  function confirmDeletion() {
-    runConfirmedAction(
-      {
-        icon: 'trash-can-outline',
-        title: t('questions.deletion.title'),
-        message: t('questions.deletion.message'),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      },
-      async () => {
-        await deleteQuestion.mutateAsync(question.id);
-        showToast(t('questions.deletion.deleted'));
-        navigation.goBack();
-      },
-    );
+  async function removeQuestion() {
+    await deleteQuestion.mutateAsync(question.id);
+    closeWithToast(t('questions.deletion.deleted'));
   }
 
-  const paneStyle = [styles.stack, isWide && styles.pane];
   return (
     <FormScreen
       title={t(
@@ -65,33 +51,28 @@ export function QuestionEditorScreen({navigation, route}) {
       form={form}
       maxWidth={SIZES.content}
       isClosing={deleteQuestion.isPending || deleteQuestion.isSuccess}>
-      <View style={[styles.stack, isWide && styles.panes]}>
-        <View style={paneStyle}>
-          <QuestionContentCard form={form} />
-        </View>
-        <View style={paneStyle}>
-          <QuestionPreview
-            key={form.values.type}
-            question={buildQuestion(form.values)}
-          />
-          <QuestionRulesCard form={form} />
-          {question && (
-            <Button
-              variant="dangerOutline"
-              icon="trash-can-outline"
-              label={t('questions.deletion.action')}
-              isLoading={deleteQuestion.isPending}
-              onPress={confirmDeletion}
+      <TwoColumns
+        isSideBySide={isWide}
+        left={<QuestionContentCard form={form} />}
+        right={
+          <>
+            <QuestionPreview
+              key={form.values.type}
+              question={buildQuestion(form.values)}
             />
-          )}
-        </View>
-      </View>
+            <QuestionRulesCard form={form} />
+            {question && (
+              <DestructiveButton
+                label={t('questions.deletion.action')}
+                title={t('questions.deletion.title')}
+                message={t('questions.deletion.message')}
+                isLoading={deleteQuestion.isPending}
+                onConfirm={removeQuestion}
+              />
+            )}
+          </>
+        }
+      />
     </FormScreen>
   );
 }
-
-const useStyles = createStyleHook(() => ({
-  stack: {gap: SPACING.lg},
-  panes: {flexDirection: 'row', alignItems: 'flex-start'},
-  pane: {flex: 1},
-}));

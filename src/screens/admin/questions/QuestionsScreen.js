@@ -6,13 +6,12 @@ import {EmptyState} from '@components/feedback/EmptyState';
 import {PagedList} from '@components/layout/PagedList';
 import {Screen} from '@components/layout/Screen';
 import {ROUTES} from '@constants/routes';
-import {useToast} from '@providers/ToastProvider';
-import {getErrorMessage} from '@utils/getErrorMessage';
+import {useErrorToast} from '@hooks/useErrorToast';
 import {QuestionRow} from './QuestionRow';
 
 export function QuestionsScreen({navigation}) {
   const {t} = useTranslation();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const query = useQuestions();
   const saveQuestion = useSaveQuestion();
   const openEditor = question =>
@@ -21,10 +20,14 @@ export function QuestionsScreen({navigation}) {
   /** Returns undefined if no question is at targetIndex. */
   function getMoveHandler({id}, targetIndex) {
     const target = query.data[targetIndex];
-    const onError = error => showToast(getErrorMessage(t, error), 'danger');
+
     return (
       target &&
-      (() => saveQuestion.mutate({id, order: target.order}, {onError}))
+      (() =>
+        saveQuestion.mutate(
+          {id, order: target.order},
+          {onError: showErrorToast},
+        ))
     );
   }
 

@@ -10,6 +10,7 @@ import {PagedList} from '@components/layout/PagedList';
 import {Row} from '@components/layout/Row';
 import {SPACING} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
+import {joinDetails} from '@utils/joinDetails';
 import {isOvernight, sumShiftHours} from './calendar';
 
 export function DayList({date, search, header, onOpenEditor}) {
@@ -21,9 +22,7 @@ export function DayList({date, search, header, onOpenEditor}) {
     <ListRow
       leading={<Avatar name={shift.associate.displayName} />}
       title={shift.associate.displayName}
-      subtitle={[formatShiftTimes(shift), shift.job?.name]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails([formatShiftTimes(shift), shift.job?.name])}
       trailing={
         <AppText variant="label">
           {t('schedules.hours', {hours: sumShiftHours([shift], timeZone)})}

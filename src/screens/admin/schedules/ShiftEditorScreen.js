@@ -1,13 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {useCreateShiftSeries, useDeleteShift, useSaveShift} from '@api/shifts';
-import {Button} from '@components/buttons/Button';
+import {DestructiveButton} from '@components/buttons/DestructiveButton';
 import {FormScreen} from '@components/layout/FormScreen';
 import {ROUTES} from '@constants/routes';
 import {useApiForm} from '@hooks/useApiForm';
-import {useConfirmedAction} from '@hooks/useConfirmedAction';
+import {useCloseWithToast} from '@hooks/useCloseWithToast';
 import {useFormatters} from '@hooks/useFormatters';
 import {useOpenTab} from '@hooks/useOpenTab';
 import {useToast} from '@providers/ToastProvider';
+import {pickChangedFields} from '@utils/pickChangedFields';
 import {countSeriesShifts} from './calendar';
 import {RepeatCard} from './RepeatCard';
 import {ShiftCard} from './ShiftCard';
@@ -27,8 +28,8 @@ export function ShiftEditorScreen({navigation, route}) {
   const {t} = useTranslation();
   const {formatDate, formatShiftTimes} = useFormatters();
   const showToast = useToast();
+  const closeWithToast = useCloseWithToast();
   const openTab = useOpenTab();
-  const runConfirmedAction = useConfirmedAction();
   const saveShift = useSaveShift();
   const createSeries = useCreateShiftSeries();
   const deleteShift = useDeleteShift();
@@ -63,32 +64,21 @@ export function ShiftEditorScreen({navigation, route}) {
         });
         showToast(t('schedules.repeat.saved', {count: createdCount}));
       } else {
-        await saveShift.mutateAsync({...body, id: shift?.id});
+        await saveShift.mutateAsync({
+          ...pickChangedFields(body, shift),
+          id: shift?.id,
+        });
         showToast(t('schedules.editor.saved'));
       }
-      openTab(ROUTES.schedules, {date: values.date});
+      if (navigation.isFocused()) {
+        openTab(ROUTES.schedules, {date: values.date});
+      }
     },
   });
 
-  function confirmDeletion() {
-    const name = associate.displayName;
-    runConfirmedAction(
-      {
-        icon: 'trash-can-outline',
-        title: t('schedules.deletion.title'),
-        message: t('schedules.deletion.message', {
-          name,
-          ...describeShift(shift),
-        }),
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      },
-      async () => {
-        await deleteShift.mutateAsync(shift.id);
-        showToast(t('schedules.deletion.deleted'));
-        navigation.goBack();
-      },
-    );
+  async function removeShift() {
+    await deleteShift.mutateAsync(shift.id);
+    closeWithToast(t('schedules.deletion.deleted'));
   }
 
   const seriesCount =
@@ -107,12 +97,15 @@ export function ShiftEditorScreen({navigation, route}) {
       isClosing={deleteShift.isPending || deleteShift.isSuccess}>
       <ShiftCard form={form} />
       {shift ? (
-        <Button
-          variant="dangerOutline"
-          icon="trash-can-outline"
+        <DestructiveButton
           label={t('schedules.deletion.action')}
+          title={t('schedules.deletion.title')}
+          message={t('schedules.deletion.message', {
+            name: associate.displayName,
+            ...describeShift(shift),
+          })}
           isLoading={deleteShift.isPending}
-          onPress={confirmDeletion}
+          onConfirm={removeShift}
         />
       ) : (
         <RepeatCard form={form} />

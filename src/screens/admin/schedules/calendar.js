@@ -6,7 +6,7 @@ export function getWeekday(date) {
   return moment.utc(date).day();
 }
 
-export function listDates(firstDate, dayCount) {
+function listDates(firstDate, dayCount) {
   return Array.from({length: dayCount}, (_, index) =>
     addDays(firstDate, index),
   );

@@ -4,10 +4,10 @@ import {Button} from '@components/buttons/Button';
 import {Row} from '@components/layout/Row';
 import {SIZES} from '@constants/theme';
 import {useConfirmedAction} from '@hooks/useConfirmedAction';
+import {useErrorToast} from '@hooks/useErrorToast';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {useToast} from '@providers/ToastProvider';
 import {formatHoursMinutes} from '@utils/durations';
-import {getErrorMessage} from '@utils/getErrorMessage';
 import {listPeriodWarnings} from './approvalWarnings';
 
 /** @param {{timecard: import('@api/timecards').TimecardDetail}} props */
@@ -15,6 +15,7 @@ export function ApprovalActions({timecard}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const runConfirmedAction = useConfirmedAction();
   const approveTimecard = useApproveTimecard();
   const reopenTimecard = useReopenTimecard();
@@ -34,9 +35,7 @@ export function ApprovalActions({timecard}) {
       ...listPeriodWarnings(t, timecard),
     ].filter(Boolean);
     if (warnings.length === 0) {
-      sendApproval().catch(error =>
-        showToast(getErrorMessage(t, error), 'danger'),
-      );
+      sendApproval().catch(showErrorToast);
       return;
     }
     runConfirmedAction(

@@ -13,6 +13,7 @@ import {SPACING} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {formatHoursMinutes} from '@utils/durations';
+import {joinDetails} from '@utils/joinDetails';
 import {PayTotals} from './PayTotals';
 
 /** One item of listTimecardDays: its hours, its schedule, and its shifts' punches. */
@@ -102,8 +103,8 @@ function PunchRow({punch, date, onPress}) {
           size={32}
         />
       }
-      title={t(`punchTypes.${punchType}`)}
-      subtitle={notes.filter(Boolean).join(' · ')}
+      title={t(`punches.types.${punchType}`)}
+      subtitle={joinDetails(notes)}
       trailing={<AppText variant="bodyStrong">{formatTime(punchTime)}</AppText>}
       onPress={onPress}
     />

@@ -10,10 +10,9 @@ import {IconChip} from '@components/display/IconChip';
 import {Row} from '@components/layout/Row';
 import {ROUTES} from '@constants/routes';
 import {SPACING} from '@constants/theme';
+import {useErrorToast} from '@hooks/useErrorToast';
 import {useFormatters} from '@hooks/useFormatters';
 import {createStyleHook} from '@providers/ThemeProvider';
-import {useToast} from '@providers/ToastProvider';
-import {getErrorMessage} from '@utils/getErrorMessage';
 import {getClockOutDate} from './timecardDays';
 
 const EXCEPTION_ICONS = {
@@ -48,7 +47,7 @@ function ExceptionRow({exception, timecard}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
   const {formatDateTime} = useFormatters();
   const reviewPunch = useReviewPunch();
   const {type, punchId, punchType, punchTime} = exception;
@@ -63,7 +62,7 @@ function ExceptionRow({exception, timecard}) {
     });
   const markReviewed = () =>
     reviewPunch.mutate(punchId, {
-      onError: error => showToast(getErrorMessage(t, error), 'danger'),
+      onError: showErrorToast,
     });
 
   return (
@@ -77,7 +76,7 @@ function ExceptionRow({exception, timecard}) {
           />
         }
         title={t(`timecards.exceptions.${type}.title`)}
-        subtitle={`${t(`punchTypes.${punchType}`)} · ${formatDateTime(punchTime)}`}>
+        subtitle={`${t(`punches.types.${punchType}`)} · ${formatDateTime(punchTime)}`}>
         <AppText variant="caption">
           {t(`timecards.exceptions.${type}.message`)}
         </AppText>

@@ -41,7 +41,7 @@ export function ExportActions({request}) {
     const label = t(`timecards.export.${fileExport.status}`, {percent});
     return (
       <>
-        <AppText variant="bodyStrong" aria-live="polite">
+        <AppText variant="bodyStrong" accessibilityLiveRegion="polite">
           {label}
         </AppText>
         <ProgressBar label={label} percent={percent} />

@@ -18,7 +18,7 @@ export function JobHoursCard({timecard}) {
   return (
     <Card title={t('timecards.jobs.title')}>
       {timecard.jobTotals.map(({job, workedSeconds}) => {
-        const name = job?.name ?? t('timecards.jobs.none');
+        const name = job?.name ?? t('jobs.none');
         return (
           <View key={job?.id ?? 'none'} style={styles.job}>
             <Row>

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import * as yup from 'yup';
-import {useSaveSettings, useSettings} from '@api/settings';
+import {useSettings} from '@api/settings';
 import {usePayPeriod} from '@api/timecards';
 import {Card} from '@components/cards/Card';
 import {Banner} from '@components/feedback/Banner';
@@ -8,9 +8,7 @@ import {DateTimeField} from '@components/inputs/DateTimeField';
 import {SelectField} from '@components/inputs/SelectField';
 import {TextField} from '@components/inputs/TextField';
 import {FormScreen} from '@components/layout/FormScreen';
-import {useApiForm} from '@hooks/useApiForm';
-import {useToast} from '@providers/ToastProvider';
-import {buildFieldSchema} from '@utils/fieldSchemas';
+import {useSettingsForm} from '../settings/useSettingsForm';
 
 const OPTION_VALUES = {
   workweekStartDay: [0, 1, 2, 3, 4, 5, 6],
@@ -18,52 +16,20 @@ const OPTION_VALUES = {
   overtimeRule: ['weekly', 'california', 'none'],
 };
 
-function buildValidationSchema(t) {
-  return yup.object({
-    paidBreakMaxMinutes: buildFieldSchema(
-      t,
-      'SettingsUpdate.paidBreakMaxMinutes',
-    ),
+export function PaySettingsScreen() {
+  const {t} = useTranslation();
+  const isBiweekly = useSettings().data.payPeriod === 'biweekly';
+  const currentPeriod = usePayPeriod().data;
+  // Without an anchor date, the server derives one from the workweek.
+  const derivedAnchorDate = isBiweekly ? currentPeriod?.rangeStart : null;
+  const form = useSettingsForm(['paidBreakMaxMinutes'], {
     payPeriodAnchorDate: yup
       .string()
       .nullable()
       .when('payPeriod', {
-        is: 'biweekly',
+        is: payPeriod => payPeriod === 'biweekly' && !isBiweekly,
         then: schema => schema.required(t('validation.required')),
       }),
-  });
-}
-
-export function PaySettingsScreen({navigation}) {
-  const {t} = useTranslation();
-  const showToast = useToast();
-  // The admin navigator renders no screen until the settings have loaded.
-  const settings = useSettings().data;
-  const currentPeriod = usePayPeriod().data;
-  const saveSettings = useSaveSettings();
-  const defaultAnchorDate =
-    settings.payPeriod === 'biweekly' ? currentPeriod?.rangeStart : null;
-
-  const form = useApiForm({
-    // Without an anchor date, the field shows the period that the server derives.
-    enableReinitialize: true,
-    initialValues: {
-      workweekStartDay: settings.workweekStartDay,
-      payPeriod: settings.payPeriod,
-      payPeriodAnchorDate:
-        settings.payPeriodAnchorDate ?? defaultAnchorDate ?? null,
-      overtimeRule: settings.overtimeRule,
-      paidBreakMaxMinutes: String(settings.paidBreakMaxMinutes),
-    },
-    validationSchema: buildValidationSchema(t),
-    async onSubmit(values) {
-      await saveSettings.mutateAsync({
-        ...values,
-        paidBreakMaxMinutes: Number(values.paidBreakMaxMinutes),
-      });
-      showToast(t('timecards.settings.saved'));
-      navigation.goBack();
-    },
   });
 
   const getFieldProps = (name, hintName = name) => ({
@@ -87,6 +53,7 @@ export function PaySettingsScreen({navigation}) {
           <DateTimeField
             mode="date"
             {...getFieldProps('payPeriodAnchorDate')}
+            value={form.values.payPeriodAnchorDate ?? derivedAnchorDate}
           />
         )}
         <SelectField {...getSelectProps('workweekStartDay')} />

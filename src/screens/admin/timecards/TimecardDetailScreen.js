@@ -1,4 +1,3 @@
-import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useTimecard} from '@api/timecards';
 import {HeaderAction} from '@components/buttons/HeaderAction';
@@ -7,10 +6,10 @@ import {DailyBarChart} from '@components/display/DailyBarChart';
 import {QueryContent} from '@components/feedback/QueryContent';
 import {Screen} from '@components/layout/Screen';
 import {ScrollContent} from '@components/layout/ScrollContent';
+import {TwoColumns} from '@components/layout/TwoColumns';
 import {ROUTES} from '@constants/routes';
-import {SIZES, SPACING} from '@constants/theme';
+import {SIZES} from '@constants/theme';
 import {useLayout} from '@hooks/useLayout';
-import {createStyleHook} from '@providers/ThemeProvider';
 import {ApprovalActions} from './ApprovalActions';
 import {ApprovalBanner} from './ApprovalBanner';
 import {DaysCard} from './DaysCard';
@@ -66,7 +65,6 @@ export function TimecardDetailScreen({navigation, route}) {
 }
 
 function TimecardCards({timecard, hasColumns}) {
-  const styles = useStyles();
   const overview = (
     <>
       <ApprovalBanner timecard={timecard} />
@@ -84,21 +82,20 @@ function TimecardCards({timecard, hasColumns}) {
     </>
   );
   return (
-    <View style={[styles.cards, hasColumns && styles.columns]}>
-      <View style={[styles.cards, hasColumns && styles.column]}>
-        {overview}
-        {hasColumns && details}
-      </View>
-      <View style={[styles.cards, hasColumns && styles.column]}>
-        <DaysCard timecard={timecard} />
-        {!hasColumns && details}
-      </View>
-    </View>
+    <TwoColumns
+      isSideBySide={hasColumns}
+      left={
+        <>
+          {overview}
+          {hasColumns && details}
+        </>
+      }
+      right={
+        <>
+          <DaysCard timecard={timecard} />
+          {!hasColumns && details}
+        </>
+      }
+    />
   );
 }
-
-const useStyles = createStyleHook(() => ({
-  cards: {gap: SPACING.lg},
-  columns: {flexDirection: 'row'},
-  column: {flex: 1},
-}));

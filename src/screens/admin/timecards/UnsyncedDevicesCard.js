@@ -14,9 +14,9 @@ export function UnsyncedDevicesCard({devices}) {
 
   function describeDevice({unsentCount, lastSeenAt}) {
     const notes = [
-      unsentCount > 0 && t('timecards.devices.unsent', {count: unsentCount}),
+      unsentCount > 0 && t('devices.row.unsent', {count: unsentCount}),
       lastSeenAt
-        ? t('timecards.devices.lastSeen', {time: formatDateTime(lastSeenAt)})
+        ? t('devices.row.lastSeen', {time: formatDateTime(lastSeenAt)})
         : t('timecards.devices.neverSeen'),
     ];
     return notes.filter(Boolean).join('\n');

@@ -1,4 +1,5 @@
 import {addDays} from '@utils/formatters';
+import {isOvernight} from '../schedules/calendar';
 
 function getLastDate(shift, today) {
   return shift.status === 'in_progress' ? today : shift.punches.at(-1).date;
@@ -47,7 +48,7 @@ export function formatShiftOnDate(t, formatTime, shift, date, today) {
 /** Returns the date on which the shift of a missing_clock_out exception should have ended. */
 export function getClockOutDate({shifts, scheduledShifts}, {punchId, date}) {
   const endsNextDay = scheduledShifts.some(
-    shift => shift.date === date && shift.end < shift.start,
+    shift => shift.date === date && isOvernight(shift),
   );
   const {punches} = shifts.find(shift => shift.punches[0].punchId === punchId);
   return endsNextDay ? addDays(date, 1) : punches.at(-1).date;

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useShareDownload} from '@api/downloads';
+import {useShareImportTemplate} from '@api/imports';
 import {Button} from '@components/buttons/Button';
 import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
@@ -12,16 +12,8 @@ const FIELDS = ['badgeId', 'displayName', 'email', 'payrollId', 'active'];
 
 /** Explains the file's columns and offers the template. */
 export function ImportGuide() {
-  const {t, i18n} = useTranslation();
-  const download = useShareDownload();
-
-  function shareTemplate() {
-    download.mutate({
-      path: '/associates/import-template',
-      params: {query: {language: i18n.language}},
-      filename: t('importing.intro.templateFilename'),
-    });
-  }
+  const {t} = useTranslation();
+  const {shareTemplate, isSharing} = useShareImportTemplate();
 
   return (
     <ScrollContent maxWidth={SIZES.form}>
@@ -35,7 +27,7 @@ export function ImportGuide() {
             size="small"
             icon="tray-arrow-down"
             label={t('importing.intro.template')}
-            isLoading={download.isPending}
+            isLoading={isSharing}
             onPress={shareTemplate}
           />
         </EmptyState>
