@@ -1,4 +1,10 @@
-// Runs pytest with the default DATABASE_URL. The tests create a database of their own.
+// Runs pytest with the default DATABASE_URL. Each test process creates a database of its own.
 const {runPythonModule} = require('./runPythonModule');
 
-runPythonModule(['pytest', '-q']);
+runPythonModule([
+  'pytest',
+  '-q',
+  '--numprocesses=auto',
+  '--maxprocesses=4',
+  '--dist=loadscope',
+]);
