@@ -94,8 +94,8 @@ test('deactivates instead of deleting an associate with punches', async ({
   await (await organization.registerDevice()).sendPunch(associate, 'in');
   await openEditor(app, organization, associate);
 
-  await app.getButton('Delete associate').click();
-  await app.getButton('Delete').click();
+  await app.getButton('Deactivate associate').click();
+  await app.getButton('Deactivate').click();
 
   await expect(
     app.getText('Maya Santos has punches and is now inactive'),

@@ -88,7 +88,7 @@ test('a new owner sets up, sees the first punch live and corrects it', async ({
 
   await test.step('correct the punch', async () => {
     await app.getText('Maya Santos').click();
-    await app.getButton('Correct').click();
+    await app.getButton('Edit').click();
     await app.pickDateTime('Date', correctedTime.format('YYYY-MM-DD'));
     await app.pickDateTime('Time', correctedTime.format('HH:mm'));
     await submitForm(app, {Reason: 'Waited for the tablet'});

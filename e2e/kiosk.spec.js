@@ -47,16 +47,11 @@ test('stores a framed card read with the method hid', async ({
 
 test('scans a QR code offline from the cache', async ({
   kiosk,
-  page,
   organization,
   associate,
 }) => {
   await kiosk.registerTablet(organization);
-  await kiosk.swipeBadge(associate.badgeId);
-  await kiosk.getButton('My QR code').click();
-  const image = await page.getByTestId('qr-code').screenshot();
-  await kiosk.getButton('Back').click();
-  await kiosk.getButton('Done').click();
+  const image = await kiosk.captureQrCode(associate.badgeId);
   await kiosk.setOffline(true);
 
   await kiosk.scanImage(image);
@@ -73,11 +68,7 @@ test('refuses a code that was regenerated on another tablet', async ({
 }) => {
   await page.routeWebSocket(/socket\.io/, () => {});
   await kiosk.registerTablet(organization);
-  await kiosk.swipeBadge(associate.badgeId);
-  await kiosk.getButton('My QR code').click();
-  const image = await page.getByTestId('qr-code').screenshot();
-  await kiosk.getButton('Back').click();
-  await kiosk.getButton('Done').click();
+  const image = await kiosk.captureQrCode(associate.badgeId);
   await otherTablet.api.post('/qr/regenerate', {associateId: associate.id});
 
   await kiosk.scanImage(image);

@@ -119,7 +119,7 @@ test('a pay period goes from the staff list to the payroll file', async ({
     await app.getByRole('tab', 'Exceptions (1)').waitFor();
     await getTimecardRow(app, 'Jon Weber').click();
     await app.getButton('Open punch').click();
-    await app.getButton('Correct').click();
+    await app.getButton('Edit').click();
     await app.pickDateTime('Time', '17:30');
     await app.getInput('Reason').fill('Seen leaving at 5:30');
     await app.getButton('Save').click();

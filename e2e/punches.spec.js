@@ -33,7 +33,7 @@ async function openPunch(app, organization, time) {
 
 async function openCorrection(app, organization, time) {
   await openPunch(app, organization, time);
-  await app.getButton('Correct').click();
+  await app.getButton('Edit').click();
 }
 
 async function submitWithReason(app, buttonName = 'Save') {

@@ -7,8 +7,8 @@ test('list and editor', async ({app, t, demo, captureScreen}) => {
   await captureScreen('associates');
   await app.getText('Amal Haddad').click();
   await captureScreen('associate-editor');
-  await app.getButton(t('associates.deletion.action')).click();
-  await captureScreen('associate-delete');
+  await app.getButton(t('associates.deactivation.action')).click();
+  await captureScreen('associate-deactivate');
 });
 
 test('inactive', async ({app, t, organization, captureScreen}) => {

@@ -21,6 +21,7 @@ const VARIANTS_BY_LANGUAGE = {
   ],
   es: [
     ['phone', 'light'],
+    ['portrait', 'light'],
     ['landscape', 'light'],
   ],
 };

@@ -44,6 +44,16 @@ export function createKioskDriver(app) {
     await waitForIdle();
   }
 
+  /** Resolves to a picture of the associate's QR code, and returns to Idle. */
+  async function captureQrCode(badgeId) {
+    await swipeBadge(badgeId);
+    await getButton(t('kiosk.qrCode.title')).click();
+    const image = await page.getByTestId('qr-code').screenshot();
+    await getButton(t('common.back')).click();
+    await getButton(t('common.done')).click();
+    return image;
+  }
+
   async function scanImage(buffer) {
     await getButton(t('kiosk.idle.scanQr')).click();
     await page
@@ -67,6 +77,7 @@ export function createKioskDriver(app) {
     pressKeys,
     typeBadge: badgeId => pressKeys([...badgeId, t('kiosk.continue')]),
     completePunch,
+    captureQrCode,
     scanImage,
     openAdminUnlock,
   };

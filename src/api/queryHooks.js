@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -39,6 +40,18 @@ export function useAdminList(path, query = {}, queryOptions = {}) {
     select: flattenPages,
     ...queryOptions,
   });
+}
+
+/** Loads every page of a list, for pickers that search it on the device. */
+export function useCompleteAdminList(path) {
+  const query = useAdminList(path, {limit: 500});
+  const {hasNextPage, isFetching, isError, fetchNextPage} = query;
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) {
+      fetchNextPage();
+    }
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  return query;
 }
 
 /**

@@ -1,16 +1,11 @@
-import {useEffect} from 'react';
-import {useAdminList, useDeleteMutation, useSaveMutation} from './queryHooks';
+import {
+  useCompleteAdminList,
+  useDeleteMutation,
+  useSaveMutation,
+} from './queryHooks';
 
-/** Loads every page, because pickers search the sites on the device. */
 export function useSites() {
-  const query = useAdminList('/sites', {limit: 500});
-  const {hasNextPage, isFetching, isError, fetchNextPage} = query;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) {
-      fetchNextPage();
-    }
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
-  return query;
+  return useCompleteAdminList('/sites');
 }
 
 export function useSaveSite() {

@@ -1,5 +1,8 @@
 import {createConnectionError, isConnectionError} from '@api/ApiError';
 
+// With these, as without a connection, punches stay on the tablet.
+const UNAVAILABLE_STATUSES = [401, 500, 503];
+
 /**
  * Sends requests as the registered tablet. With the option `queuedCount`, the
  * request reports how many punches only this tablet holds. After stopRequests, every request rejects, so that a late
@@ -53,8 +56,7 @@ export function createDeviceRequester({
         // Missing a shortened timeout does not mean that the tablet is offline.
         const isUnreachable =
           isConnectionError(error) ||
-          error.status >= 500 ||
-          error.status === 401;
+          UNAVAILABLE_STATUSES.includes(error.status);
         onConnectionChange(!isUnreachable);
       }
       throw error;

@@ -1,12 +1,12 @@
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {Touchable} from '@components/buttons/Touchable';
 import {AppText} from '@components/display/AppText';
 import {Icon} from '@components/display/Icon';
 import {PHONE_TAB_ROUTES, ROUTES, TAB_ICONS} from '@constants/routes';
 import {RADII, SPACING} from '@constants/theme';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {TabBadge} from './TabBadge';
+import {TabButton} from './TabButton';
 import {useTabBadges} from './useTabBadges';
 
 export function BottomBar({state, navigation, insets}) {
@@ -21,29 +21,32 @@ export function BottomBar({state, navigation, insets}) {
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {PHONE_TAB_ROUTES.map(name => {
         const isSelected = name === selectedName;
-        const color = isSelected ? 'info' : 'secondaryText';
         return (
-          <Touchable
+          <TabButton
             key={name}
-            role="tab"
-            aria-label={t(`tabs.${name}`)}
-            aria-selected={isSelected}
-            accessibilityHint={badges[name]?.hint}
-            onPress={() => navigation.navigate(name)}
+            name={name}
+            isSelected={isSelected}
+            badge={badges[name]}
+            navigation={navigation}
             style={styles.item}>
-            <View style={[styles.icon, isSelected && styles.selected]}>
-              <Icon name={TAB_ICONS[name]} color={color} />
-              <TabBadge count={badges[name]?.count} style={styles.badge} />
-            </View>
-            <AppText
-              variant="label"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.1}
-              style={styles.label}>
-              {t(`tabs.${name}`)}
-            </AppText>
-          </Touchable>
+            {color => (
+              <>
+                {' '}
+                <View style={[styles.icon, isSelected && styles.selected]}>
+                  <Icon name={TAB_ICONS[name]} color={color} />
+                  <TabBadge count={badges[name]?.count} style={styles.badge} />
+                </View>
+                <AppText
+                  variant="label"
+                  color={color}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.1}
+                  style={styles.label}>
+                  {t(`tabs.${name}`)}
+                </AppText>
+              </>
+            )}
+          </TabButton>
         );
       })}
     </View>

@@ -1,6 +1,5 @@
 import {ScrollView, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {Touchable} from '@components/buttons/Touchable';
 import {AppText} from '@components/display/AppText';
 import {Icon} from '@components/display/Icon';
 import {Logo} from '@components/display/Logo';
@@ -8,6 +7,7 @@ import {ROUTES, TAB_ICONS} from '@constants/routes';
 import {RADII, SIZES, SPACING} from '@constants/theme';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {TabBadge} from './TabBadge';
+import {TabButton} from './TabButton';
 import {useTabBadges} from './useTabBadges';
 
 export function Sidebar({state, navigation, insets}) {
@@ -34,22 +34,28 @@ export function Sidebar({state, navigation, insets}) {
         </View>
         {names.map(name => {
           const isSelected = name === currentName;
-          const color = isSelected ? 'info' : 'secondaryText';
           return (
-            <Touchable
+            <TabButton
               key={name}
-              role="tab"
-              aria-label={t(`tabs.${name}`)}
-              aria-selected={isSelected}
-              accessibilityHint={badges[name]?.hint}
-              onPress={() => navigation.navigate(name)}
+              name={name}
+              isSelected={isSelected}
+              badge={badges[name]}
+              navigation={navigation}
               style={[styles.item, isSelected && styles.selected]}>
-              <Icon name={TAB_ICONS[name]} color={color} />
-              <AppText variant="bodyStrong" color={color} style={styles.label}>
-                {t(`tabs.${name}`)}
-              </AppText>
-              <TabBadge count={badges[name]?.count} />
-            </Touchable>
+              {color => (
+                <>
+                  {' '}
+                  <Icon name={TAB_ICONS[name]} color={color} />
+                  <AppText
+                    variant="bodyStrong"
+                    color={color}
+                    style={styles.label}>
+                    {t(`tabs.${name}`)}
+                  </AppText>
+                  <TabBadge count={badges[name]?.count} />
+                </>
+              )}
+            </TabButton>
           );
         })}
       </ScrollView>

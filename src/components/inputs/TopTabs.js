@@ -2,15 +2,18 @@ import {ScrollView, View} from 'react-native';
 import {Touchable} from '@components/buttons/Touchable';
 import {AppText} from '@components/display/AppText';
 import {SIZES, SPACING} from '@constants/theme';
+import {useLayout} from '@hooks/useLayout';
 import {createStyleHook} from '@providers/ThemeProvider';
 
 /** @param {{options: {value, label: string}[]}} props */
 export function TopTabs({options, value, onChange}) {
   const styles = useStyles();
+  const {isWide} = useLayout();
   return (
     <View role="tablist" style={styles.container}>
       <ScrollView
         horizontal
+        contentContainerStyle={isWide && styles.wideTabs}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled">
         {options.map(option => {
@@ -37,12 +40,13 @@ export function TopTabs({options, value, onChange}) {
 
 const useStyles = createStyleHook(colors => ({
   container: {borderBottomWidth: 1, borderBottomColor: colors.border},
+  wideTabs: {gap: SPACING.md},
   tab: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },

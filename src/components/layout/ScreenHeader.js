@@ -28,7 +28,7 @@ export function ScreenHeader({title, subtitle, actions, onBack, maxWidth}) {
           <AppText
             role="heading"
             variant={isWide ? 'largeTitle' : 'title'}
-            numberOfLines={1}>
+            numberOfLines={2}>
             {title}
           </AppText>
           {Boolean(subtitle) && (

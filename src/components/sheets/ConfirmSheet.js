@@ -12,6 +12,7 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel,
   isDestructive,
+  tone = isDestructive ? 'danger' : 'info',
   onAnswer,
 }) {
   const {t} = useTranslation();
@@ -33,12 +34,7 @@ export function ConfirmSheet({
         </>
       }>
       <ScrollView>
-        <EmptyState
-          icon={icon}
-          tone={isDestructive ? 'danger' : 'info'}
-          title={title}
-          message={message}
-        />
+        <EmptyState icon={icon} tone={tone} title={title} message={message} />
       </ScrollView>
     </Sheet>
   );

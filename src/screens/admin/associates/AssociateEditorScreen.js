@@ -71,6 +71,9 @@ export function AssociateEditorScreen({route}) {
     );
   }
 
+  const hasPunches = Boolean(associate?.lastPunchTime);
+  const removalKey = `associates.${hasPunches ? 'deactivation' : 'deletion'}`;
+
   return (
     <FormScreen
       title={associate?.displayName ?? t('associates.editor.newTitle')}
@@ -85,11 +88,15 @@ export function AssociateEditorScreen({route}) {
       )}
       <AssociateFields form={form} />
       {associate && <QrCodeCard associate={associate} />}
-      {associate && (
+      {associate && (associate.active || !hasPunches) && (
         <DestructiveButton
-          label={t('associates.deletion.action')}
-          title={t('associates.deletion.title', {name: associate.displayName})}
-          message={t('associates.deletion.message')}
+          icon={hasPunches ? 'account-off-outline' : undefined}
+          label={t(`${removalKey}.action`)}
+          title={t(`${removalKey}.title`, {name: associate.displayName})}
+          message={t(`${removalKey}.message`)}
+          confirmLabel={t(
+            hasPunches ? 'associates.deactivation.confirm' : 'common.delete',
+          )}
           isLoading={deleteAssociate.isPending}
           onConfirm={removeAssociate}
         />

@@ -45,7 +45,11 @@ export function PunchSummaryCard({punch, children}) {
       <Row gap={SPACING.lg}>
         <IconChip
           icon={PUNCH_ICONS[punch.type]}
-          tone={PUNCH_TONES[punch.type]}
+          tone={
+            punch.voided || punch.rejectReason
+              ? 'neutral'
+              : PUNCH_TONES[punch.type]
+          }
           size={56}
         />
         <View style={styles.text}>

@@ -81,14 +81,14 @@ export function PunchesScreen({navigation, route}) {
       }
       toolbar={
         <>
-          {isNarrowed && (
-            <ActiveFilterChips params={params} onChange={setParams} />
-          )}
           <TopTabs
             options={buildFilterOptions(t)}
             value={params.filter}
             onChange={filter => setParams({filter})}
           />
+          {isNarrowed && (
+            <ActiveFilterChips params={params} onChange={setParams} />
+          )}
         </>
       }>
       <PunchList

@@ -53,12 +53,18 @@ export function setRangeBound(params, name, date) {
     : result;
 }
 
-export function formatRange(t, {formatDate}, {rangeStart, rangeEnd}) {
+export function formatRange(
+  t,
+  {formatDate, formatDateRange},
+  {rangeStart, rangeEnd},
+) {
   if (!rangeEnd) {
     return t('punches.filters.since', {date: formatDate(rangeStart)});
   }
   if (!rangeStart) {
     return t('punches.filters.until', {date: formatDate(rangeEnd)});
   }
-  return [...new Set([rangeStart, rangeEnd])].map(formatDate).join(' – ');
+  return rangeStart === rangeEnd
+    ? formatDate(rangeStart)
+    : formatDateRange(rangeStart, rangeEnd);
 }

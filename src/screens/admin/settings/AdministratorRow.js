@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {SettingRow} from './SettingRow';
 
-const ROLE_ICONS = {owner: 'account-star-outline', admin: 'account-outline'};
+const ROLE_ICONS = {owner: 'crown-outline', admin: 'account-outline'};
 
 /** @param {{admin: import('@api/accounts').Admin, isCurrent?: boolean}} props */
 export function AdministratorRow({admin, isCurrent, ...rowProps}) {

@@ -41,6 +41,7 @@ export function ApprovalActions({timecard}) {
     runConfirmedAction(
       {
         icon: 'alert-outline',
+        tone: 'warning',
         title: t('timecards.approval.title', {
           hours: formatHoursMinutes(timecard.workedSeconds),
         }),

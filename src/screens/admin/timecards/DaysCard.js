@@ -48,6 +48,10 @@ function DayRow({day, today, onPress}) {
   const isCorrected = shifts.some(shift =>
     shift.punches.some(punch => punch.isCorrected && punch.date === date),
   );
+  const isClockOutMissing = shifts.some(
+    shift => shift.status === 'missing_clock_out',
+  );
+  const shiftColor = shifts.length > 0 ? 'text' : 'secondaryText';
   const workedTimes = shifts.map(shift =>
     formatShiftOnDate(t, formatTime, shift, date, today),
   );
@@ -74,7 +78,7 @@ function DayRow({day, today, onPress}) {
       {workedTimes.length > 0 && (
         <AppText
           variant="caption"
-          color={shifts.length > 0 ? 'text' : 'secondaryText'}>
+          color={isClockOutMissing ? 'danger' : shiftColor}>
           {workedTimes.join('\n')}
         </AppText>
       )}

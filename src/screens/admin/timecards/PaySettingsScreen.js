@@ -47,6 +47,11 @@ export function PaySettingsScreen() {
 
   return (
     <FormScreen title={t('timecards.settings.title')} form={form}>
+      <Banner
+        tone="warning"
+        variant="caption"
+        message={t('timecards.settings.notice')}
+      />
       <Card>
         <SelectField {...getSelectProps('payPeriod')} />
         {form.values.payPeriod === 'biweekly' && (
@@ -69,7 +74,6 @@ export function PaySettingsScreen() {
           {...getFieldProps('paidBreakMaxMinutes')}
         />
       </Card>
-      <Banner variant="caption" message={t('timecards.settings.notice')} />
     </FormScreen>
   );
 }

@@ -1,7 +1,7 @@
 import {Pressable, StyleSheet} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {FloatingBanner} from '@components/feedback/FloatingBanner';
 import {createStyleHook} from '@providers/ThemeProvider';
-import {FloatingBanner} from './FloatingBanner';
 
 /** Covers the screen, so that the tap that keeps it open cannot also make a punch. */
 export function CountdownNotice({remainingSeconds, onDismiss}) {
@@ -14,6 +14,7 @@ export function CountdownNotice({remainingSeconds, onDismiss}) {
         onPress={onDismiss}
         style={[StyleSheet.absoluteFill, styles.scrim]}>
         <FloatingBanner
+          isKiosk
           tone="warning"
           icon="timer-sand"
           message={t('kiosk.countdown', {seconds: remainingSeconds})}

@@ -21,7 +21,7 @@ export function EntryDisplay({
       <AppText
         variant="kioskBody"
         color={value ? 'text' : 'secondaryText'}
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={[styles.text, Boolean(value) && valueStyle]}
         {...textProps}>
         {value || placeholder}

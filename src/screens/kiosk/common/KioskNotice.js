@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {FloatingBanner} from '@components/feedback/FloatingBanner';
 import {useTimeout} from '@hooks/useTimeout';
 import {useKiosk} from '@providers/KioskProvider';
 import {selectVisit} from '@store/visitSlice';
-import {FloatingBanner} from './FloatingBanner';
 
 const NOTICE_DURATION_MS = 6000;
 
@@ -15,6 +15,7 @@ export function KioskNotice() {
   return (
     notice && (
       <FloatingBanner
+        isKiosk
         tone={notice.tone}
         message={t(`kiosk.notices.${notice.code}`, {lng: notice.language})}
       />
