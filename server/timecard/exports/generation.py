@@ -1,7 +1,7 @@
 """Builds an export's file in the worker, and stores it."""
 
 import time
-from collections.abc import Callable, Iterator, Sequence
+from collections.abc import Callable, Iterable, Iterator, Sequence
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import NamedTuple
@@ -27,7 +27,7 @@ PROGRESS_INTERVAL_SECONDS = 0.5
 
 class Report(NamedTuple):
     columns: Columns
-    build_rows: Callable[[Sequence[Associate], HoursCalculator], Iterator[Row]]
+    build_rows: Callable[[Iterable[Sequence[Associate]], HoursCalculator], Iterator[Row]]
 
 
 REPORTS: dict[ReportType, Report] = {
@@ -60,13 +60,17 @@ def generate_export(export_id: UUID) -> None:
 
 
 def stream_rows(export: Export) -> Iterator[Row]:
-    """Commit the progress at intervals, which also shows that this worker is alive."""
     date_range = DateRange(export.range_start, export.range_end)
     calculator = create_calculator(get_organization(export.org_id), date_range)
+    return REPORTS[export.report].build_rows(stream_batches(export, calculator), calculator)
+
+
+def stream_batches(export: Export, calculator: HoursCalculator) -> Iterator[Sequence[Associate]]:
+    """Commit the progress at intervals, which also shows that this worker is alive."""
     associate_ids = list_candidate_ids(export.org_id, calculator, export.associate_id)
     finished_count, next_report_time = 0, 0.0
     for batch in load_associate_batches(associate_ids, calculator):
-        yield from REPORTS[export.report].build_rows(batch, calculator)
+        yield batch
         finished_count += len(batch)
         if time.monotonic() >= next_report_time:
             # 100 is reserved for a stored file.

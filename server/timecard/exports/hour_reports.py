@@ -1,16 +1,17 @@
 """The rows of the totals and daily reports, from the same timecards that the screens show."""
 
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from datetime import date
 from decimal import ROUND_HALF_UP, Decimal
+from functools import cache
 
 from timecard.associates.models import Associate
 from timecard.exports.writers import Columns, Row
 from timecard.timecards.calculation import HoursCalculator
 from timecard.timecards.exceptions import ExceptionType
 from timecard.timecards.overtime import PayTotals
-from timecard.timecards.queries import Timecard, compute_timecards
+from timecard.timecards.queries import Timecard, stream_timecards
 from timecard.timecards.responses import describe_punch, load_jobs
 from timecard.timecards.schemas import ApprovalStatus
 from timecard.timecards.worked_shifts import SECONDS_PER_HOUR
@@ -78,9 +79,9 @@ def list_exception_labels(timecard: Timecard, time_zone: str) -> list[tuple[date
 
 
 def build_totals_rows(
-    associates: Sequence[Associate], calculator: HoursCalculator
+    batches: Iterable[Sequence[Associate]], calculator: HoursCalculator
 ) -> Iterator[Row]:
-    for timecard in compute_timecards(associates, calculator):
+    for timecard in stream_timecards(batches, calculator):
         if timecard.is_listed:
             labels = list_exception_labels(timecard, calculator.rules.time_zone)
             yield (
@@ -94,11 +95,13 @@ def build_totals_rows(
             )
 
 
-def build_daily_rows(associates: Sequence[Associate], calculator: HoursCalculator) -> Iterator[Row]:
+def build_daily_rows(
+    batches: Iterable[Sequence[Associate]], calculator: HoursCalculator
+) -> Iterator[Row]:
     """Yield a row for each date and job with hours, and for each date with only an exception."""
-    jobs_by_id = load_jobs(associates[0].org_id)
+    get_jobs = cache(load_jobs)
     range_start, range_end = calculator.date_range
-    for timecard in compute_timecards(associates, calculator):
+    for timecard in stream_timecards(batches, calculator):
         labels_by_date = defaultdict(list)
         for local_date, label in list_exception_labels(timecard, calculator.rules.time_zone):
             labels_by_date[min(max(local_date, range_start), range_end)].append(label)
@@ -107,7 +110,7 @@ def build_daily_rows(associates: Sequence[Associate], calculator: HoursCalculato
             totals_by_key[local_date, None] = PayTotals()
 
         for local_date, job_id in sorted(totals_by_key, key=lambda key: key[0]):
-            job = jobs_by_id.get(job_id)
+            job = get_jobs(timecard.associate.org_id).get(job_id)
             yield (
                 *build_associate_cells(timecard.associate),
                 local_date,

@@ -1,7 +1,7 @@
 """The rows of the punch log: every punch of the range, whether or not it counts."""
 
 from collections import defaultdict
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from datetime import UTC, datetime
 from typing import Any
 from zoneinfo import ZoneInfo
@@ -83,7 +83,14 @@ SELECT_PUNCH_LOG = (
 )
 
 
-def build_punch_rows(associates: Sequence[Associate], calculator: HoursCalculator) -> Iterator[Row]:
+def build_punch_rows(
+    batches: Iterable[Sequence[Associate]], calculator: HoursCalculator
+) -> Iterator[Row]:
+    for batch in batches:
+        yield from build_batch_rows(batch, calculator)
+
+
+def build_batch_rows(associates: Sequence[Associate], calculator: HoursCalculator) -> Iterator[Row]:
     statement = SELECT_PUNCH_LOG.where(
         Punch.associate_id.in_([associate.id for associate in associates]),
         Punch.punch_time >= datetime.fromtimestamp(calculator.calendar.range_start_time, UTC),

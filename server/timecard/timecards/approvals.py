@@ -16,11 +16,12 @@ from timecard.database import db
 from timecard.errors import ConflictError
 from timecard.live.changes import record_change
 from timecard.locks import lock_resource
+from timecard.timecards.approval_loading import build_approval_conditions
 from timecard.timecards.calculation import HoursCalculator
 from timecard.timecards.models import TimecardApproval
 from timecard.timecards.overtime import PayTotals
 from timecard.timecards.periods import DateRange
-from timecard.timecards.queries import build_approval_conditions, compute_timecard
+from timecard.timecards.queries import compute_timecard
 from timecard.timecards.summaries import summarize_range
 
 INSERT_BATCH_SIZE = 250

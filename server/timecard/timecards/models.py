@@ -2,11 +2,9 @@ from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
-from timecard.auth.models import AdminUser
 from timecard.database import OrgScopedModel, build_org_foreign_key
-from timecard.timecards.overtime import PayTotals
 
 
 class TimecardApproval(OrgScopedModel):
@@ -36,13 +34,3 @@ class TimecardApproval(OrgScopedModel):
     approved_by_id: Mapped[UUID] = mapped_column(ForeignKey("admin_users.id"))
     revoked_at: Mapped[datetime | None]
     revoked_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("admin_users.id"))
-
-    approved_by: Mapped[AdminUser] = relationship(foreign_keys=approved_by_id, viewonly=True)
-
-    @property
-    def approved_by_email(self) -> str:
-        return self.approved_by.email
-
-    @property
-    def totals(self) -> PayTotals:
-        return PayTotals(self.regular_seconds, self.overtime_seconds, self.double_time_seconds)

@@ -5,19 +5,17 @@ from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 
-from psycopg.pq import Format
 from sqlalchemy import (
     ARRAY,
     BigInteger,
+    Connection,
     DateTime,
-    Row,
     Select,
     Text,
     Uuid,
     bindparam,
     case,
     cast,
-    event,
     func,
     literal_column,
     select,
@@ -91,31 +89,21 @@ SELECT_PUNCHES = build_punch_statement()
 
 
 def load_punches(
-    associate_ids: Sequence[UUID], calendar: WorkdayCalendar
+    associate_ids: Sequence[UUID], calendar: WorkdayCalendar, connection: Connection | None = None
 ) -> Iterator[list[TimecardPunch]]:
-    """Yield one list for each of associate_ids, which the caller has limited to one org_id.
+    """Run the query now, and return an iterator of one list for each of associate_ids.
 
-    Each list is built on demand. Keeping a batch's punches alive causes full garbage collections.
+    The caller has limited associate_ids to one org_id. Each list is built on demand, because
+    keeping a batch's punches alive causes full garbage collections.
     """
     parameters = {
         "associate_ids": list(associate_ids),
         "start": datetime.fromtimestamp(calendar.start_time, UTC),
         "end": datetime.fromtimestamp(calendar.end_time, UTC),
     }
-    for arrays in fetch_binary_rows(parameters):
-        # The arrays are null for an associate without punches.
-        yield list(map(TimecardPunch._make, zip(*arrays, strict=True))) if arrays[0] else []
-
-
-def fetch_binary_rows(parameters: dict[str, Any]) -> Sequence[Row[*tuple[Any, ...]]]:
-    """Run SELECT_PUNCHES with binary results, which take a third less time than text arrays."""
-
-    def set_binary_format(_connection: object, cursor: Any, *_arguments: object) -> None:
-        cursor.format = Format.BINARY
-
-    connection = db.session.connection()
-    event.listen(connection, "before_cursor_execute", set_binary_format)
-    try:
-        return connection.execute(SELECT_PUNCHES, parameters).all()
-    finally:
-        event.remove(connection, "before_cursor_execute", set_binary_format)
+    rows = (connection or db.session.connection()).execute(SELECT_PUNCHES, parameters).all()
+    # The arrays are null for an associate without punches.
+    return (
+        list(map(TimecardPunch._make, zip(*arrays, strict=True))) if arrays[0] else []
+        for arrays in rows
+    )

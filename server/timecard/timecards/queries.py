@@ -1,24 +1,25 @@
 """Combines associates, their computed hours and their approvals into timecards."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Callable, Iterable, Iterator, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, any_, bindparam, exists, func, or_, select
-from sqlalchemy.orm import joinedload, load_only
+from sqlalchemy import Select, any_, bindparam, exists, func, or_, select
+from sqlalchemy.orm import load_only
 
 from timecard.api.pagination import Page, PageQuery, encode_cursor, fetch_page
 from timecard.associates.models import Associate
 from timecard.associates.operations import build_search_condition, get_associate
-from timecard.auth.models import AdminUser
 from timecard.database import db
 from timecard.punches.models import Punch
+from timecard.timecards.approval_loading import Approval, build_approval_conditions, load_approvals
 from timecard.timecards.calculation import ComputedHours, HoursCalculator
 from timecard.timecards.models import TimecardApproval
-from timecard.timecards.periods import DateRange
 from timecard.timecards.punch_loading import load_punches
 from timecard.timecards.schemas import ApprovalStatus, TimecardQuery
+from timecard.timecards.worked_shifts import TimecardPunch
 
 SORT_COLUMNS = (Associate.sort_name, Associate.id)
 # Bounds memory, and the CPU time between the queries at which a gevent worker serves others.
@@ -45,7 +46,7 @@ SELECT_ASSOCIATES = (
 class Timecard:
     associate: Associate
     hours: ComputedHours
-    approval: TimecardApproval | None
+    approval: Approval | None
 
     @property
     def approval_status(self) -> ApprovalStatus:
@@ -60,14 +61,6 @@ class Timecard:
     @property
     def is_listed(self) -> bool:
         return self.associate.active or self.approval_status != "empty"
-
-
-def build_approval_conditions(date_range: DateRange) -> list[ColumnElement[bool]]:
-    return [
-        TimecardApproval.range_start == date_range.start,
-        TimecardApproval.range_end == date_range.end,
-        TimecardApproval.revoked_at.is_(None),
-    ]
 
 
 def select_candidates(org_id: UUID, calculator: HoursCalculator) -> Select[Associate]:
@@ -118,24 +111,33 @@ def get_batch_size(calculator: HoursCalculator) -> int:
 
 
 def compute_timecards(
-    associates: Sequence[Associate], calculator: HoursCalculator
+    associates: Sequence[Associate],
+    calculator: HoursCalculator,
+    load_punch_lists: Callable[[], Iterable[list[TimecardPunch]]] | None = None,
 ) -> Iterator[Timecard]:
     """Compute one batch of associates, of at most get_batch_size(calculator)."""
     associate_ids = [associate.id for associate in associates]
-    approvals = db.session.scalars(
-        select(TimecardApproval)
-        .where(
-            TimecardApproval.associate_id == any_(bindparam("ids")),
-            *build_approval_conditions(calculator.date_range),
-        )
-        .options(joinedload(TimecardApproval.approved_by).load_only(AdminUser.email)),
-        {"ids": associate_ids},
+    approvals = load_approvals(associate_ids, calculator.date_range)
+    punch_lists = (
+        load_punch_lists() if load_punch_lists else load_punches(associate_ids, calculator.calendar)
     )
-    approvals_by_id = {approval.associate_id: approval for approval in approvals}
-    punch_lists = load_punches(associate_ids, calculator.calendar)
     for associate, punches in zip(associates, punch_lists, strict=True):
-        hours = calculator.compute_hours(punches)
-        yield Timecard(associate, hours, approvals_by_id.get(associate.id))
+        yield Timecard(associate, calculator.compute_hours(punches), approvals.get(associate.id))
+
+
+def stream_timecards(
+    batches: Iterable[Sequence[Associate]], calculator: HoursCalculator
+) -> Iterator[Timecard]:
+    """Compute each batch while a second connection loads the next batch's punches."""
+    engine = db.engine.execution_options(isolation_level="AUTOCOMMIT")
+    with engine.connect() as connection, ThreadPoolExecutor(max_workers=1) as executor:
+        previous_timecards: Iterable[Timecard] = ()
+        for batch in batches:
+            associate_ids = [associate.id for associate in batch]
+            future = executor.submit(load_punches, associate_ids, calculator.calendar, connection)
+            yield from previous_timecards
+            previous_timecards = compute_timecards(batch, calculator, future.result)
+        yield from previous_timecards
 
 
 def compute_timecard(org_id: UUID, associate_id: UUID, calculator: HoursCalculator) -> Timecard:

@@ -10,9 +10,9 @@ from timecard.timecards.calculation import HoursCalculator
 from timecard.timecards.overtime import PayTotals
 from timecard.timecards.queries import (
     Timecard,
-    compute_timecards,
     list_candidate_ids,
     load_associate_batches,
+    stream_timecards,
 )
 from timecard.timecards.schemas import ApprovalStatus, TimecardSummaryResponse
 from timecard.timecards.unsynced_devices import list_unsynced_devices
@@ -51,9 +51,7 @@ def summarize_range(
     batches = load_associate_batches(
         list_candidate_ids(org_id, calculator, associate_id), calculator
     )
-    return summarize_timecards(
-        timecard for batch in batches for timecard in compute_timecards(batch, calculator)
-    )
+    return summarize_timecards(stream_timecards(batches, calculator))
 
 
 def build_summary_response(
