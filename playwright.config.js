@@ -1,6 +1,9 @@
+const os = require('os');
 const {defineConfig} = require('@playwright/test');
 const which = require('which');
 
+// The workers share one API process.
+const MAX_WORKER_COUNT = 4;
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 const executablePath =
@@ -14,7 +17,7 @@ module.exports = defineConfig({
   testMatch: '*.spec.js',
   globalSetup: require.resolve('./e2e/support/globalSetup'),
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(os.availableParallelism(), MAX_WORKER_COUNT),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
