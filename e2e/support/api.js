@@ -15,7 +15,7 @@ export function createApiClient(token, headers = {}) {
         ...headers,
         Authorization: `Bearer ${token}`,
       },
-      body: Buffer.isBuffer(body) ? body : body && JSON.stringify(body),
+      body: isForm || Buffer.isBuffer(body) ? body : JSON.stringify(body),
     });
     const text = await response.text();
     if (!response.ok) {

@@ -52,11 +52,15 @@ def write_xlsx(path: Path, columns: Columns, rows: Iterable[Row]) -> None:
             if row_index >= MAX_XLSX_ROW_COUNT:
                 raise RowLimitError(f"An XLSX sheet holds at most {MAX_XLSX_ROW_COUNT} rows")
             for column_index, value in enumerate(row):
-                if not isinstance(value, str):
-                    sheet.write(row_index, column_index, value)
-                elif text := XML_ILLEGAL_CHARACTERS.sub(" ", value):
-                    # write() would store text such as "=1+1" as a formula.
-                    sheet.write_string(row_index, column_index, text)
+                if isinstance(value, int | Decimal):
+                    sheet.write_number(row_index, column_index, float(value))
+                elif isinstance(value, date):
+                    sheet.write_datetime(row_index, column_index, value)
+                elif value:
+                    # Unlike write(), this never stores text such as "=1+1" as a formula.
+                    sheet.write_string(
+                        row_index, column_index, XML_ILLEGAL_CHARACTERS.sub(" ", value)
+                    )
 
 
 class FileWriter(NamedTuple):

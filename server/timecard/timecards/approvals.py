@@ -7,7 +7,7 @@ read compares them with the current totals, so a concurrent punch shows as a cha
 from collections.abc import Collection, Mapping
 from uuid import UUID
 
-from sqlalchemy import insert, update
+from sqlalchemy import ARRAY, Integer, Uuid, any_, func, insert, literal, select, update
 
 from timecard.associates.operations import get_associate
 from timecard.auth.identities import AdminIdentity
@@ -24,7 +24,7 @@ from timecard.timecards.periods import DateRange
 from timecard.timecards.queries import compute_timecard
 from timecard.timecards.summaries import summarize_range
 
-INSERT_BATCH_SIZE = 250
+INSERT_BATCH_SIZE = 2000
 
 
 def approve_timecard(
@@ -76,13 +76,18 @@ def store_approvals(
         "approved_at": get_current_time(),
         "approved_by_id": admin.id,
     }
-    db.session.execute(
-        insert(TimecardApproval),
-        [
-            {"associate_id": associate_id, **shared_values, **totals._asdict()}
-            for associate_id, totals in totals_by_associate_id.items()
-        ],
-    )
+    # One INSERT over arrays is several times faster than a row of parameters for each approval.
+    second_lists = zip(*totals_by_associate_id.values(), strict=True)
+    values = {
+        "id": func.gen_random_uuid(),
+        "associate_id": func.unnest(literal(list(totals_by_associate_id), ARRAY(Uuid))),
+        **{
+            name: func.unnest(literal(list(seconds), ARRAY(Integer)))
+            for name, seconds in zip(PayTotals._fields, second_lists, strict=True)
+        },
+        **{name: literal(value) for name, value in shared_values.items()},
+    }
+    db.session.execute(insert(TimecardApproval).from_select(list(values), select(*values.values())))
 
 
 def revoke_approvals(
@@ -91,7 +96,7 @@ def revoke_approvals(
     db.session.execute(
         update(TimecardApproval)
         .where(
-            TimecardApproval.associate_id.in_(list(associate_ids)),
+            TimecardApproval.associate_id == any_(literal(list(associate_ids), ARRAY(Uuid))),
             *build_approval_conditions(date_range),
         )
         .values(revoked_at=get_current_time(), revoked_by_id=admin.id)

@@ -1,9 +1,11 @@
 """Combines associates, their computed hours and their approvals into timecards."""
 
-from collections.abc import Callable, Iterable, Iterator, Sequence
+from collections.abc import Callable, Generator, Iterable, Iterator, Sequence
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from itertools import islice
 from uuid import UUID
 
 from sqlalchemy import Select, any_, bindparam, exists, func, or_, select
@@ -26,18 +28,18 @@ SORT_COLUMNS = (Associate.sort_name, Associate.id)
 ASSOCIATE_DAYS_PER_BATCH = 1400
 MIN_BATCH_DAY_COUNT = 14
 
+LOAD_TIMECARD_COLUMNS = load_only(
+    Associate.org_id,
+    Associate.sort_name,
+    Associate.display_name,
+    Associate.badge_id,
+    Associate.payroll_id,
+    Associate.active,
+)
 SELECT_ASSOCIATES = (
     select(Associate)
     .where(Associate.id == any_(bindparam("ids")))
-    .options(
-        load_only(
-            Associate.org_id,
-            Associate.display_name,
-            Associate.badge_id,
-            Associate.payroll_id,
-            Associate.active,
-        )
-    )
+    .options(LOAD_TIMECARD_COLUMNS)
     .order_by(*SORT_COLUMNS)
 )
 
@@ -127,7 +129,7 @@ def compute_timecards(
 
 def stream_timecards(
     batches: Iterable[Sequence[Associate]], calculator: HoursCalculator
-) -> Iterator[Timecard]:
+) -> Generator[Timecard, None, None]:
     """Compute each batch while a second connection loads the next batch's punches."""
     engine = db.engine.execution_options(isolation_level="AUTOCOMMIT")
     with engine.connect() as connection, ThreadPoolExecutor(max_workers=1) as executor:
@@ -148,21 +150,36 @@ def list_timecards(
     org_id: UUID, calculator: HoursCalculator, query: TimecardQuery
 ) -> Page[Timecard]:
     """Compute timecards in name order until the page is full; the filters need their results."""
-    statement = select_candidates(org_id, calculator).where(build_search_condition(query.search))
-    items: list[Timecard] = []
-    cursor = query.cursor
+    statement = (
+        select_candidates(org_id, calculator)
+        .where(build_search_condition(query.search))
+        .options(LOAD_TIMECARD_COLUMNS)
+    )
+    batches = fetch_batches(statement, query.cursor, get_batch_size(calculator))
+    # Without a filter the first batch fills the page, so loading ahead would be wasted.
+    is_filtered = query.has_exceptions is not None or query.needs_approval is not None
+    timecards = (
+        stream_timecards(batches, calculator)
+        if is_filtered
+        else (timecard for batch in batches for timecard in compute_timecards(batch, calculator))
+    )
+    with closing(timecards):
+        matches = (timecard for timecard in timecards if matches_filters(timecard, query))
+        items = list(islice(matches, query.limit + 1))
+    if len(items) <= query.limit:
+        return Page(items, None)
+    return Page(items[:-1], encode_cursor(items[-2].associate, SORT_COLUMNS))
+
+
+def fetch_batches(
+    statement: Select[Associate], cursor: str | None, batch_size: int
+) -> Iterator[list[Associate]]:
     while True:
-        page = fetch_page(
-            statement, SORT_COLUMNS, PageQuery(limit=get_batch_size(calculator), cursor=cursor)
-        )
-        for timecard in compute_timecards(page.items, calculator):
-            if matches_filters(timecard, query):
-                if len(items) == query.limit:
-                    return Page(items, encode_cursor(items[-1].associate, SORT_COLUMNS))
-                items.append(timecard)
+        page = fetch_page(statement, SORT_COLUMNS, PageQuery(limit=batch_size, cursor=cursor))
+        yield page.items
         cursor = page.next_cursor
         if cursor is None:
-            return Page(items, None)
+            return
 
 
 def matches_filters(timecard: Timecard, query: TimecardQuery) -> bool:

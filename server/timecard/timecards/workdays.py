@@ -50,7 +50,8 @@ class WorkdayCalendar:
                 )
             while start_time < end_time:
                 next_day_index = bisect_right(midnight_times, start_time)
-                segment_end_time = min(end_time, midnight_times[next_day_index])
+                midnight_time = midnight_times[next_day_index]
+                segment_end_time = end_time if end_time < midnight_time else midnight_time
                 segments.append((next_day_index - 1, job_id, segment_end_time - start_time))
                 start_time = segment_end_time
         return segments
