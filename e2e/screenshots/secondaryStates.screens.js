@@ -64,6 +64,7 @@ test('More', async ({app, page, demo, captureScreen}) => {
 
 test('new associate', async ({app, page, t, organization, captureScreen}) => {
   await app.signIn(organization);
+  await app.openTab('Associates');
   await app.getButton(t('associates.empty.action')).click();
   await app.getInput(t('associates.editor.badgeId')).fill('10-01');
   await app.getButton(t('common.save')).click();
