@@ -36,7 +36,7 @@ export function PickerField({
           ]}>
           <AppText
             color={text ? 'text' : 'secondaryText'}
-            numberOfLines={1}
+            numberOfLines={2}
             style={styles.text}>
             {displayText}
           </AppText>
