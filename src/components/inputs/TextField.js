@@ -12,6 +12,7 @@ export function TextField({
   error,
   value,
   onChange,
+  onBlur,
   leading,
   trailing,
   style,
@@ -22,6 +23,12 @@ export function TextField({
   const controlStyles = useControlStyles();
   const {colors, isDark} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
   return (
     <Field label={label} hint={hint} error={error} style={style}>
       <View
@@ -36,7 +43,7 @@ export function TextField({
           value={String(value ?? '')}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onBlur={handleBlur}
           placeholderTextColor={colors.secondaryText}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

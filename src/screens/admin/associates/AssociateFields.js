@@ -3,12 +3,11 @@ import {Card} from '@components/cards/Card';
 import {EmailField} from '@components/inputs/EmailField';
 import {SwitchField} from '@components/inputs/SwitchField';
 import {TextField} from '@components/inputs/TextField';
-import {stripReaderFraming} from '@kiosk/readerInput';
+import {BadgeField} from './BadgeField';
 
 /** No field submits on Enter, because a card reader ends each read with it. */
 export function AssociateFields({form}) {
   const {t} = useTranslation();
-  const badgeProps = form.getInputProps('badgeId');
   return (
     <Card>
       <TextField
@@ -17,15 +16,7 @@ export function AssociateFields({form}) {
         autoCorrect={false}
         {...form.getInputProps('displayName')}
       />
-      <TextField
-        label={t('associates.editor.badgeId')}
-        hint={t('associates.editor.badgeHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        selectTextOnFocus
-        {...badgeProps}
-        onChange={text => badgeProps.onChange(stripReaderFraming(text))}
-      />
+      <BadgeField {...form.getInputProps('badgeId')} />
       <EmailField
         label={t('common.optional', {label: t('common.email')})}
         hint={t('associates.editor.emailHint')}
