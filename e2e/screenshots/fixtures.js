@@ -4,11 +4,15 @@ import {ROOT_DIRECTORY} from '../../dev/settings';
 import {openOrganization} from '../support/api';
 import {test as baseTest} from '../support/fixtures';
 
+const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+
 const VIEWPORTS = {
   phone: {width: 390, height: 844},
   portrait: {width: 820, height: 1180},
   landscape: {width: 1180, height: 820},
 };
+
+const LARGE_FONT_SCALE = 1.3;
 
 // The last entry of each list is the state in which the test continues.
 const VARIANTS_BY_LANGUAGE = {
@@ -16,10 +20,12 @@ const VARIANTS_BY_LANGUAGE = {
     ['phone', 'dark'],
     ['phone', 'light'],
     ['portrait', 'light'],
+    ['landscape', 'light', LARGE_FONT_SCALE],
     ['landscape', 'dark'],
     ['landscape', 'light'],
   ],
   es: [
+    ['phone', 'light', LARGE_FONT_SCALE],
     ['phone', 'light'],
     ['portrait', 'light'],
     ['landscape', 'light'],
@@ -36,22 +42,51 @@ async function waitForLayout(page) {
   });
 }
 
+/**
+ * Emulates the system's font scale, which the browser lacks, and returns the
+ * style element that applies it. It also scales text with allowFontScaling={false}.
+ */
+async function scaleFonts(page, fontScale) {
+  const content = await page.evaluate(scale => {
+    const elements = [...document.querySelectorAll('[dir], span')];
+    const rules = elements.map((element, index) => {
+      const {fontFamily, fontSize, lineHeight} =
+        window.getComputedStyle(element);
+      element.dataset.textIndex = index;
+      return fontFamily.includes('Poppins')
+        ? `[data-text-index="${index}"] {
+            font-size: calc(${fontSize} * ${scale}) !important;
+            line-height: calc(${lineHeight} * ${scale}) !important;
+          }`
+        : '';
+    });
+    return rules.join('\n');
+  }, fontScale);
+  const styleElement = await page.addStyleTag({content});
+  await waitForLayout(page);
+  return styleElement;
+}
+
 export const test = baseTest.extend({
   /** The seeded organization. Tests share it, so they must not change it. */
   // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
   demo: async ({}, provide) => provide(await openOrganization(demoLogin)),
 
-  /** Saves the current screen as screenshots/<name>/<language>-<size>-<mode>.png. */
+  /** Saves the current screen as screenshots/<name>/<language>-<size>-<mode>[-large].png. */
   captureScreen: ({page}, provide, {project}) =>
     provide(async name => {
-      for (const [size, colorScheme] of VARIANTS_BY_LANGUAGE[project.name]) {
+      const variants = VARIANTS_BY_LANGUAGE[project.name];
+      for (const [size, colorScheme, fontScale] of variants) {
         await page.setViewportSize(VIEWPORTS[size]);
         await page.emulateMedia({colorScheme});
         await waitForLayout(page);
-        const filename = `${project.name}-${size}-${colorScheme}.png`;
+        const styleElement = fontScale && (await scaleFonts(page, fontScale));
+        const suffix = fontScale ? '-large' : '';
+        const filename = `${project.name}-${size}-${colorScheme}${suffix}.png`;
         await page.screenshot({
-          path: path.join(ROOT_DIRECTORY, 'screenshots', name, filename),
+          path: path.join(SCREENSHOT_DIRECTORY, name, filename),
         });
+        await styleElement?.evaluate(element => element.remove());
       }
     }),
 });
