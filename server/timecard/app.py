@@ -13,7 +13,6 @@ from werkzeug.utils import import_string
 
 from timecard.api.error_handlers import register_error_handlers
 from timecard.api.hooks import register_request_hooks
-from timecard.api.json_request import StrictJsonRequest
 from timecard.api.openapi import print_openapi_document
 from timecard.api.sessions import NoCookieSessionInterface
 from timecard.auth.tokens import jwt_manager
@@ -30,7 +29,6 @@ def create_app(
     environment: Environment | None = None, overrides: Mapping[str, Any] | None = None
 ) -> Flask:
     app = Flask("timecard", static_folder=None)
-    app.request_class = StrictJsonRequest
     app.session_interface = NoCookieSessionInterface()
     app.config.update(build_flask_config(environment or Environment()))
     app.config.update(overrides or {})

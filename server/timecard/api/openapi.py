@@ -3,37 +3,27 @@
 import json
 from collections.abc import Callable
 from functools import wraps
-from typing import Any
+from typing import Any, get_type_hints
 
 import click
-from flask import Request, Response, current_app, request
+from flask import Response, current_app
 from flask.cli import with_appcontext
-from pydantic import BaseModel, ValidationError
+from pydantic import BaseModel
 from spectree import Response as ResponseSpec
 from spectree import SpecTree
-from werkzeug.exceptions import UnsupportedMediaType
 
+from timecard.api.request_parsing import READERS, parse_request, require_media_type
 from timecard.api.schemas import ErrorResponse
-from timecard.api.validation import collect_field_errors
-from timecard.errors import InvalidFieldError
 
 View = Callable[..., Any]
 
 ERROR_STATUSES = (400, 401, 403, 404, 409, 413, 415, 429, 503)
 
-
-def raise_validation_error(
-    _request: Request, _response: Response, error: Exception | None, *_arguments: Any
-) -> None:
-    if isinstance(error, ValidationError):
-        raise InvalidFieldError(collect_field_errors(error))
-
-
 spec = SpecTree(
     "flask",
     title="Workforce Timecard",
     mode="strict",
-    before=raise_validation_error,
+    annotations=False,
     validation_error_model=ErrorResponse,
     naming_strategy=lambda model: model.__name__,
     nested_naming_strategy=lambda _parent_name, child_name: child_name,
@@ -50,23 +40,32 @@ def declare_response(
     """
 
     def decorate_view(view: View) -> View:
+        request_models = {
+            name: hint for name, hint in get_type_hints(view).items() if name in READERS
+        }
+
         @wraps(view)
-        def serialize_result(**arguments: Any) -> Any:
-            # SpecTree passes None for a body of the wrong media type.
-            if any(arguments.get(name, True) is None for name in ("json", "form")):
-                raise UnsupportedMediaType("Content-Type does not match this route's request body")
-            result = view(**arguments)
+        def handle_request(**path_arguments: Any) -> Response:
+            result = view(**path_arguments, **parse_request(request_models))
             if isinstance(result, Response):
                 return result
             body, result_status = result if type(result) is tuple else (result, status)
-            return (model.model_validate(body) if model else ""), result_status
+            content = model.model_validate(body).model_dump_json() if model else ""
+            return Response(content, result_status, mimetype="application/json")
 
         models_by_status: dict[str, Any] = {
             **{f"HTTP_{code}": ErrorResponse for code in ERROR_STATUSES},
             **{f"HTTP_{code}": model for code in (status, *other_statuses)},
         }
-        validate = spec.validate(resp=ResponseSpec(**models_by_status), operation_id=view.__name__)
-        return validate(serialize_result)  # type: ignore[no-any-return]
+        # SpecTree only writes the document. Its validation would copy the headers and cookies of
+        # every request, and parse every finished Response again.
+        document_view = spec.validate(
+            **request_models,
+            resp=ResponseSpec(**models_by_status),
+            operation_id=view.__name__,
+            skip_validation=True,
+        )
+        return document_view(handle_request)  # type: ignore[no-any-return]
 
     return decorate_view
 
@@ -87,10 +86,7 @@ def declare_binary_request(media_type: str) -> Callable[[View], View]:
     def decorate_view(view: View) -> View:
         @wraps(view)
         def validate_media_type(**arguments: Any) -> Any:
-            if request.mimetype != media_type:
-                raise UnsupportedMediaType(
-                    f"Content-Type must be {media_type}, got {request.mimetype!r}"
-                )
+            require_media_type(media_type)
             return view(**arguments)
 
         validate_media_type.request_media_type = media_type  # type: ignore[attr-defined]
