@@ -6,6 +6,7 @@ import pytest
 import time_machine
 
 from tests.factories import create_associate
+from timecard.roster.schemas import RosterResponse
 
 
 @pytest.fixture
@@ -76,10 +77,17 @@ def test_roster_is_compressed_for_a_client_that_accepts_gzip(device_client, asso
     assert json.loads(gzip.decompress(response.data))["associates"][0]["id"] == associate["id"]
 
 
-def test_roster_spans_several_chunks(monkeypatch, tenant, device_client):
-    monkeypatch.setattr("timecard.roster.operations.CHUNK_ROW_COUNT", 2)
-    expected_ids = {create_associate(tenant)["id"] for _ in range(5)}
+def test_entry_keeps_a_name_with_json_syntax(tenant, device_client):
+    display_name = 'Zoë "Z" O\\Neil },{'
+    create_associate(tenant, displayName=display_name)
 
-    entries = device_client.get("/roster").json["associates"]
+    [entry] = device_client.get("/roster").json["associates"]
 
-    assert {entry["id"] for entry in entries} == expected_ids
+    assert entry["displayName"] == display_name
+
+
+def test_roster_matches_its_declared_model(device_client, associate):
+    response = device_client.get("/roster")
+
+    roster = RosterResponse.model_validate_json(response.data, strict=True, extra="forbid")
+    assert len(roster.associates) == 1

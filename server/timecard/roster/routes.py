@@ -1,8 +1,8 @@
-from flask import Blueprint, after_this_request
+from flask import Blueprint, Response
 
 from timecard.api.openapi import declare_response
 from timecard.auth.guards import device_required, get_current_device, get_current_org_id
-from timecard.roster import operations
+from timecard.roster import entries, operations
 from timecard.roster.compression import compress_response
 from timecard.roster.schemas import IdentificationRequest, RosterEntry, RosterQuery, RosterResponse
 
@@ -12,14 +12,14 @@ blueprint = Blueprint("roster", __name__)
 @blueprint.get("/roster")
 @device_required
 @declare_response(200, RosterResponse)
-def get_roster(query: RosterQuery) -> RosterResponse:
-    roster = operations.build_roster(get_current_device(), query.updated_since)
-    after_this_request(compress_response)
-    return roster
+def get_roster(query: RosterQuery) -> Response:
+    roster = operations.build_roster_json(get_current_device(), query.updated_since)
+    return compress_response(Response(roster, mimetype="application/json"))
 
 
 @blueprint.post("/identifications")
 @device_required
 @declare_response(200, RosterEntry)
-def post_identification(json: IdentificationRequest) -> RosterEntry:
-    return operations.identify_associate(get_current_org_id(), json)
+def post_identification(json: IdentificationRequest) -> Response:
+    entry = entries.identify_associate(get_current_org_id(), json)
+    return Response(entry, mimetype="application/json")

@@ -31,18 +31,21 @@ class RosterEntry(ApiModel):
     updated_at: datetime
 
 
-class RosterResponse(ApiModel):
-    """If isFull is false, the lists hold only changed rows, deactivated ones included.
-
-    serverTime is the updatedSince value of the next request.
-    """
-
+class RosterCatalog(ApiModel):
     server_time: datetime
     is_full: bool
     site_name: str
     settings: SettingsResponse
     jobs: list[JobResponse]
     questions: list[QuestionResponse]
+
+
+class RosterResponse(RosterCatalog):
+    """If isFull is false, the lists hold only changed rows, deactivated ones included.
+
+    serverTime is the updatedSince value of the next request.
+    """
+
     associates: list[RosterEntry]
 
 
