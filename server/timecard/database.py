@@ -1,6 +1,6 @@
 """The SQLAlchemy session, the declarative base and the helpers that all features share."""
 
-from collections.abc import Iterator, Mapping
+from collections.abc import Callable, Iterable, Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from datetime import datetime
 from typing import Annotated, Any, TypeVar, get_args
@@ -8,18 +8,25 @@ from uuid import UUID, uuid4
 
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import (
+    ARRAY,
     CheckConstraint,
+    ColumnElement,
     CursorResult,
     DateTime,
+    Dialect,
     Executable,
     ForeignKey,
     ForeignKeyConstraint,
     MetaData,
     Text,
+    Uuid,
+    bindparam,
+    cast,
     select,
 )
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from sqlalchemy.types import UserDefinedType
 
 from timecard.clock import get_current_time
 from timecard.errors import ApiError, NotFoundError
@@ -54,6 +61,20 @@ class OrgScopedModel(Base):
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
 
 ModelT = TypeVar("ModelT", bound=OrgScopedModel)
+
+
+class UuidArray(UserDefinedType[Iterable[UUID]]):
+    """A uuid[] parameter, sent as text because psycopg inspects and dumps a list item by item."""
+
+    cache_ok = True
+
+    def bind_processor(self, dialect: Dialect) -> Callable[[Iterable[UUID] | None], str]:
+        return lambda ids: "{" + ",".join(item.hex for item in ids or ()) + "}"
+
+
+def bind_ids(name: str) -> ColumnElement[Sequence[UUID]]:
+    """Build a parameter that takes any iterable of UUIDs."""
+    return cast(bindparam(name, type_=UuidArray()), ARRAY(Uuid))
 
 
 def execute_core(

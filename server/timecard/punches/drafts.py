@@ -12,7 +12,7 @@ from sqlalchemy import any_, bindparam, select
 
 from timecard.auth.identities import DeviceIdentity
 from timecard.clock import get_current_time
-from timecard.database import execute_core
+from timecard.database import bind_ids, execute_core
 from timecard.punches.history import LockedAssociate
 from timecard.punches.schemas import Answer, PunchCreate
 from timecard.punches.timing import compute_punch_time, find_clock_flag
@@ -26,7 +26,7 @@ SELECT_FLAGGED_ANSWERS = select(Question.id, Question.flagged_answers).where(
 SELECT_SHIFTS = (
     select(Shift.associate_id, Shift.date, Shift.local_end, Shift.job_id)
     .where(
-        Shift.associate_id == any_(bindparam("associate_ids")),
+        Shift.associate_id == any_(bind_ids("associate_ids")),
         Shift.date.between(bindparam("first_date"), bindparam("last_date")),
     )
     .order_by(Shift.local_start)

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import any_, bindparam, select, tuple_, update
 
 from timecard.associates.models import Associate
-from timecard.database import db, execute_core
+from timecard.database import bind_ids, db, execute_core
 from timecard.punches.models import IS_ACCEPTED, IS_EFFECTIVE, Punch
 from timecard.punches.replay import Outcome, WorkState, replay_punches
 from timecard.punches.review_expiry import expire_clock_out_reviews
@@ -34,7 +34,7 @@ LOCK_ASSOCIATES = (
         Associate.reactivated_at,
         *(getattr(Associate, name) for name in WorkState._fields),
     )
-    .where(Associate.org_id == bindparam("org_id"), Associate.id == any_(bindparam("ids")))
+    .where(Associate.org_id == bindparam("org_id"), Associate.id == any_(bind_ids("ids")))
     .order_by(Associate.id)
     .with_for_update(key_share=True)
 )
@@ -42,7 +42,7 @@ LOCK_ASSOCIATES = (
 
 def lock_associates(org_id: UUID, associate_ids: Collection[UUID]) -> dict[UUID, LockedAssociate]:
     """Take the row locks that every change to an associate's punches requires."""
-    rows = execute_core(LOCK_ASSOCIATES, {"org_id": org_id, "ids": list(associate_ids)})
+    rows = execute_core(LOCK_ASSOCIATES, {"org_id": org_id, "ids": associate_ids})
     return {
         associate_id: LockedAssociate(deactivated_at, reactivated_at, WorkState(*state))
         for associate_id, deactivated_at, reactivated_at, *state in rows

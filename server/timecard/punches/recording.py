@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import any_, bindparam, select
 
 from timecard.auth.identities import DeviceIdentity
-from timecard.database import execute_core
+from timecard.database import bind_ids, execute_core
 from timecard.jobs.models import Job
 from timecard.live.changes import record_change
 from timecard.punches.drafts import PunchDraft, build_drafts
@@ -25,9 +25,9 @@ from timecard.punches.storage import insert_punches
 
 SELECT_STORED_PUNCHES = select(
     Punch.id, Punch.associate_id, Punch.reject_reason, Punch.flag_reasons
-).where(Punch.id == any_(bindparam("ids")))
+).where(Punch.id == any_(bind_ids("ids")))
 SELECT_JOB_IDS = select(Job.id).where(
-    Job.org_id == bindparam("org_id"), Job.id == any_(bindparam("ids"))
+    Job.org_id == bindparam("org_id"), Job.id == any_(bind_ids("ids"))
 )
 
 
@@ -64,13 +64,13 @@ def find_job_ids(org_id: UUID, requests: Sequence[PunchCreate]) -> set[UUID]:
     job_ids = {request.job_id for request in requests if request.job_id}
     if not job_ids:
         return set()
-    return set(execute_core(SELECT_JOB_IDS, {"org_id": org_id, "ids": list(job_ids)}).scalars())
+    return set(execute_core(SELECT_JOB_IDS, {"org_id": org_id, "ids": job_ids}).scalars())
 
 
 def find_punches(punch_ids: Collection[UUID]) -> dict[UUID, Any]:
     if not punch_ids:
         return {}
-    rows = execute_core(SELECT_STORED_PUNCHES, {"ids": list(punch_ids)})
+    rows = execute_core(SELECT_STORED_PUNCHES, {"ids": punch_ids})
     return {row.id: row for row in rows}
 
 

@@ -5,10 +5,10 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, bindparam, select
+from sqlalchemy import ColumnElement, any_, select
 
 from timecard.auth.models import AdminUser
-from timecard.database import execute_core
+from timecard.database import bind_ids, execute_core
 from timecard.timecards.models import TimecardApproval
 from timecard.timecards.overtime import PayTotals
 from timecard.timecards.periods import DateRange
@@ -36,7 +36,7 @@ SELECT_APPROVALS = (
         TimecardApproval.double_time_seconds,
     )
     .join(AdminUser, AdminUser.id == TimecardApproval.approved_by_id)
-    .where(TimecardApproval.associate_id == any_(bindparam("ids")))
+    .where(TimecardApproval.associate_id == any_(bind_ids("ids")))
 )
 
 

@@ -6,13 +6,11 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     BigInteger,
     Connection,
     DateTime,
     Select,
     Text,
-    Uuid,
     bindparam,
     case,
     cast,
@@ -24,7 +22,7 @@ from sqlalchemy import (
 from sqlalchemy.sql.functions import Function
 from sqlalchemy.types import NullType
 
-from timecard.database import db
+from timecard.database import bind_ids, db
 from timecard.punches.models import IS_ACCEPTED, IS_EFFECTIVE, Punch
 from timecard.timecards.workdays import WorkdayCalendar
 from timecard.timecards.worked_shifts import TimecardPunch
@@ -37,7 +35,7 @@ def build_punch_statement() -> Select[*tuple[Any, ...]]:
     clock-in or clock-out on each side. A shift that crosses either bound is therefore whole.
     """
     associates = (
-        func.unnest(bindparam("associate_ids", type_=ARRAY(Uuid)))
+        func.unnest(bind_ids("associate_ids"))
         .table_valued("id", with_ordinality="index")
         .render_derived("associate")
     )
@@ -97,13 +95,10 @@ def load_punches(
     keeping a batch's punches alive causes full garbage collections.
     """
     parameters = {
-        "associate_ids": list(associate_ids),
+        "associate_ids": associate_ids,
         "start": datetime.fromtimestamp(calendar.start_time, UTC),
         "end": datetime.fromtimestamp(calendar.end_time, UTC),
     }
     rows = (connection or db.session.connection()).execute(SELECT_PUNCHES, parameters).all()
     # The arrays are null for an associate without punches.
-    return (
-        list(map(TimecardPunch._make, zip(*arrays, strict=True))) if arrays[0] else []
-        for arrays in rows
-    )
+    return (list(map(TimecardPunch, *arrays)) if arrays[0] else [] for arrays in rows)

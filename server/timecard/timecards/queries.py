@@ -8,13 +8,13 @@ from datetime import UTC, datetime
 from itertools import islice
 from uuid import UUID
 
-from sqlalchemy import Select, any_, bindparam, exists, func, or_, select
+from sqlalchemy import Select, any_, exists, func, or_, select
 from sqlalchemy.orm import load_only
 
 from timecard.api.pagination import Page, PageQuery, encode_cursor, fetch_page
 from timecard.associates.models import Associate
 from timecard.associates.operations import build_search_condition, get_associate
-from timecard.database import db
+from timecard.database import bind_ids, db
 from timecard.punches.models import Punch
 from timecard.timecards.approval_loading import Approval, build_approval_conditions, load_approvals
 from timecard.timecards.calculation import ComputedHours, HoursCalculator
@@ -38,7 +38,7 @@ LOAD_TIMECARD_COLUMNS = load_only(
 )
 SELECT_ASSOCIATES = (
     select(Associate)
-    .where(Associate.id == any_(bindparam("ids")))
+    .where(Associate.id == any_(bind_ids("ids")))
     .options(LOAD_TIMECARD_COLUMNS)
     .order_by(*SORT_COLUMNS)
 )

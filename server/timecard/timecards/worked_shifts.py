@@ -1,8 +1,9 @@
 """Builds shifts and their paid intervals from accepted punches."""
 
 from collections.abc import Iterable
+from dataclasses import dataclass, replace
 from itertools import pairwise
-from typing import Literal, NamedTuple
+from typing import Literal
 
 from timecard.punches.types import PunchType
 from timecard.timecards.workdays import PaidInterval
@@ -13,7 +14,8 @@ ShiftStatus = Literal["completed", "in_progress", "missing_clock_out"]
 UncertainTimeFlag = Literal["self_reported", "clock_skew"]
 
 
-class TimecardPunch(NamedTuple):
+@dataclass(slots=True)
+class TimecardPunch:
     """A punch that is neither superseded nor voided.
 
     Ids are text and time is in whole seconds since the Unix epoch, because UUID and datetime
@@ -30,7 +32,8 @@ class TimecardPunch(NamedTuple):
     uncertain_time_flag: UncertainTimeFlag | None
 
 
-class WorkedShift(NamedTuple):
+@dataclass(slots=True)
+class WorkedShift:
     punches: list[TimecardPunch]
     status: ShiftStatus
     start_time: int
@@ -71,7 +74,7 @@ def list_paid_intervals(shift: WorkedShift, paid_break_max_seconds: int) -> list
     """Return the time up to shift.end_time, without the breaks over paid_break_max_seconds."""
     punches = shift.punches
     if shift.status == "in_progress":
-        punches = [*punches, punches[-1]._replace(type="out", time=shift.end_time)]
+        punches = [*punches, replace(punches[-1], type="out", time=shift.end_time)]
     intervals = []
     job_id = None
     for punch, next_punch in pairwise(punches):
