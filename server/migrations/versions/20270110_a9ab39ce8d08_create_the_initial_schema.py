@@ -178,8 +178,12 @@ def create_application_tables() -> None:
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("payroll_id", sa.Text(), nullable=True),
         sa.Column("active", sa.Boolean(), nullable=False),
-        sa.Column("deactivated_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("reactivated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "activation_change_times",
+            sa.ARRAY(sa.DateTime(timezone=True)),
+            server_default="{}",
+            nullable=False,
+        ),
         sa.Column("qr_token", sa.Text(), nullable=False),
         sa.Column(
             "qr_token_hash",

@@ -1,8 +1,9 @@
-from datetime import date, datetime, time
+from datetime import date, datetime, time, timedelta
 from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 import pytest
+import time_machine
 from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError
 
@@ -143,6 +144,26 @@ def test_punch_made_before_deactivation_is_accepted(admin_client, device_client,
     admin_client.patch(f"/associates/{associate['id']}", json={"active": False})
 
     assert send_punch(device_client, associate, "in", get_past_time(hours=1)).status_code == 201
+
+
+@pytest.mark.parametrize(
+    ("punch_minute", "expected_code"),
+    [(1, None), (3, "associate_inactive"), (5, None), (7, "associate_inactive"), (9, None)],
+)
+def test_late_punch_is_judged_by_the_activation_at_its_time(
+    admin_client, device_client, associate, punch_minute, expected_code
+):
+    start_time = get_past_time(minutes=0)
+    for change_minute, active in [(2, False), (4, True), (6, False), (8, True)]:
+        with time_machine.travel(start_time + timedelta(minutes=change_minute)):
+            admin_client.patch(f"/associates/{associate['id']}", json={"active": active})
+
+    with time_machine.travel(start_time + timedelta(minutes=10)):
+        response = send_punch(
+            device_client, associate, "in", start_time + timedelta(minutes=punch_minute)
+        )
+
+    assert response.json.get("code") == expected_code
 
 
 def test_raised_max_shift_hours_does_not_reject_a_queued_punch(

@@ -2,7 +2,16 @@ import secrets
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, Index, Text, UniqueConstraint, text
+from sqlalchemy import (
+    ARRAY,
+    CheckConstraint,
+    Computed,
+    DateTime,
+    Index,
+    Text,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from timecard.database import (
@@ -46,9 +55,10 @@ class Associate(OrgScopedModel):
     email: Mapped[str | None]
     payroll_id: Mapped[str | None]
     active: Mapped[bool] = mapped_column(default=True)
-    # The bounds of the latest inactive period; reactivated_at is null while it lasts.
-    deactivated_at: Mapped[datetime | None]
-    reactivated_at: Mapped[datetime | None]
+    # Each time at which `active` was toggled, since a punch can arrive long after it was made.
+    activation_change_times: Mapped[list[datetime]] = mapped_column(
+        ARRAY(DateTime(timezone=True)), server_default="{}"
+    )
     qr_token: Mapped[str] = mapped_column(default=generate_qr_token)
     qr_token_hash: Mapped[str] = mapped_column(
         Computed("encode(sha256(qr_token::bytea), 'hex')", persisted=True)

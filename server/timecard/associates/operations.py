@@ -53,7 +53,8 @@ def get_active_associate(org_id: UUID, associate_id: UUID) -> Associate:
 
 
 def create_associate(org_id: UUID, request: AssociateCreate) -> Associate:
-    return save_associate(Associate(org_id=org_id, active=True), request.get_set_values())
+    associate = Associate(org_id=org_id, active=True, activation_change_times=[])
+    return save_associate(associate, request.get_set_values())
 
 
 def update_associate(org_id: UUID, associate_id: UUID, changes: AssociateUpdate) -> Associate:
@@ -63,19 +64,14 @@ def update_associate(org_id: UUID, associate_id: UUID, changes: AssociateUpdate)
 
 def save_associate(associate: Associate, values: dict[str, Any]) -> Associate:
     if values.get("active", associate.active) != associate.active:
-        values = values | build_activation_values(values["active"])
+        change_times = [*associate.activation_change_times, get_current_time()]
+        values = values | {"activation_change_times": change_times}
     error = ConflictError("badge_in_use", "badgeId belongs to another associate")
     with translate_constraint_errors({"uq_associates_org_id_badge_id": error}):
         assign_attributes(associate, values)
         db.session.add(associate)
     record_change(associate.org_id, "associates")
     return associate
-
-
-def build_activation_values(active: bool) -> dict[str, Any]:
-    """Return the column values that record a change of `active` at the current time."""
-    now = get_current_time()
-    return {"reactivated_at": now} if active else {"deactivated_at": now, "reactivated_at": None}
 
 
 def delete_associate(org_id: UUID, associate_id: UUID) -> bool:

@@ -18,7 +18,7 @@ from sqlalchemy import (
 )
 
 from timecard.associates.models import Associate, generate_qr_token
-from timecard.associates.operations import build_activation_values
+from timecard.clock import get_current_time
 from timecard.database import db, translate_constraint_errors
 from timecard.errors import ConflictError
 from timecard.imports.planning import PlannedRow
@@ -61,11 +61,13 @@ def update_associates(planned_rows: list[PlannedRow]) -> None:
             name: func.coalesce(batch.c[name], getattr(Associate, name)) for name in TEXT_ATTRIBUTES
         }
         connection.execute(update(Associate).where(Associate.id == batch.c.id).values(values))
+    change_times = func.array_append(Associate.activation_change_times, get_current_time())
     for active in (True, False):
         connection.execute(
             update(Associate)
             .where(build_id_condition([row for row in rows if row.get("active") is active]))
-            .values(active=active, **build_activation_values(active))
+            .where(Associate.active != active)
+            .values(active=active, activation_change_times=change_times)
         )
 
 

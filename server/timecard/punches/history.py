@@ -16,22 +16,21 @@ from timecard.punches.types import FlagReason
 
 
 class LockedAssociate(NamedTuple):
-    deactivated_at: datetime | None
-    reactivated_at: datetime | None
+    active: bool
+    activation_change_times: list[datetime]
     state: WorkState
 
     def is_inactive_at(self, instant: datetime) -> bool:
-        if self.deactivated_at is None or instant <= self.deactivated_at:
-            return False
-        return self.reactivated_at is None or instant < self.reactivated_at
+        toggle_count = sum(time >= instant for time in self.activation_change_times)
+        return self.active if toggle_count % 2 else not self.active
 
 
 # Ordering by id gives concurrent batches the same lock order, which prevents deadlocks.
 LOCK_ASSOCIATES = (
     select(
         Associate.id,
-        Associate.deactivated_at,
-        Associate.reactivated_at,
+        Associate.active,
+        Associate.activation_change_times,
         *(getattr(Associate, name) for name in WorkState._fields),
     )
     .where(Associate.org_id == bindparam("org_id"), Associate.id == any_(bind_ids("ids")))
@@ -44,8 +43,8 @@ def lock_associates(org_id: UUID, associate_ids: Collection[UUID]) -> dict[UUID,
     """Take the row locks that every change to an associate's punches requires."""
     rows = execute_core(LOCK_ASSOCIATES, {"org_id": org_id, "ids": associate_ids})
     return {
-        associate_id: LockedAssociate(deactivated_at, reactivated_at, WorkState(*state))
-        for associate_id, deactivated_at, reactivated_at, *state in rows
+        associate_id: LockedAssociate(active, change_times, WorkState(*state))
+        for associate_id, active, change_times, *state in rows
     }
 
 
