@@ -14,7 +14,7 @@ class Environment(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: str
-    database_pool_size: int = Field(default=20, ge=1)
+    database_pool_size: int = Field(default=20, ge=5)
     database_pool_pre_ping: bool = False
     secret_key: str = Field(min_length=32)
     photo_directory: Path

@@ -1,6 +1,8 @@
+from functools import partial
+
 import pytest
 
-from tests.factories import create_associate
+from tests.factories import create_associate, run_concurrently
 from tests.timecards.builders import (
     HOUR,
     WEEK,
@@ -93,3 +95,11 @@ def test_timecard_of_another_organization_is_not_found(other_tenant, associate):
     response = other_tenant.client.get(f"/timecards/{associate['id']}", query_string=WEEK)
 
     assert response.status_code == 404
+
+
+def test_concurrent_summaries_do_not_exhaust_the_pool(app, tenant, associates):
+    request_count = 2 * app.config["DATABASE_POOL_SIZE"]
+
+    summaries = run_concurrently(*[partial(get_summary, tenant)] * request_count)
+
+    assert {summary["approvedCount"] for summary in summaries} == {1}

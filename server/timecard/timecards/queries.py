@@ -157,10 +157,9 @@ def list_timecards(
     )
     batches = fetch_batches(statement, query.cursor, get_batch_size(calculator))
     # Without a filter the first batch fills the page, so loading ahead would be wasted.
-    is_filtered = query.has_exceptions is not None or query.needs_approval is not None
     timecards = (
         stream_timecards(batches, calculator)
-        if is_filtered
+        if query.is_filtered
         else (timecard for batch in batches for timecard in compute_timecards(batch, calculator))
     )
     with closing(timecards):

@@ -1,3 +1,4 @@
+from contextlib import nullcontext
 from typing import Any
 from uuid import UUID
 
@@ -15,6 +16,7 @@ from timecard.database import db
 from timecard.organizations.operations import get_organization
 from timecard.timecards import approvals, queries
 from timecard.timecards.calculation import HoursCalculator
+from timecard.timecards.concurrency import limit_concurrent_computations
 from timecard.timecards.live_hours import get_live_hours
 from timecard.timecards.overtime import PayTotals
 from timecard.timecards.pay_settings import create_calculator, find_pay_period
@@ -60,7 +62,8 @@ def get_pay_period(query: PayPeriodQuery) -> RangeResponse:
 def get_timecards(query: TimecardQuery) -> Page[dict[str, Any]]:
     """List active associates, and inactive ones whose timecard is not empty, by name."""
     calculator = create_request_calculator(query)
-    page = queries.list_timecards(get_current_org_id(), calculator, query)
+    with limit_concurrent_computations() if query.is_filtered else nullcontext():
+        page = queries.list_timecards(get_current_org_id(), calculator, query)
     return Page([describe_timecard(item, calculator) for item in page.items], page.next_cursor)
 
 
@@ -78,7 +81,8 @@ def get_timecard(associate_id: UUID, query: RangeRequest) -> dict[str, Any]:
 @declare_response(200, TimecardSummaryResponse)
 def get_timecard_summary(query: TimecardSummaryQuery) -> TimecardSummaryResponse:
     calculator = create_request_calculator(query)
-    return build_summary_response(get_current_org_id(), calculator, query.associate_id)
+    with limit_concurrent_computations():
+        return build_summary_response(get_current_org_id(), calculator, query.associate_id)
 
 
 @blueprint.post("/timecards/<uuid:associate_id>/approve")
@@ -106,8 +110,11 @@ def post_timecard_reopening(associate_id: UUID, json: RangeRequest) -> None:
 def post_bulk_timecard_approval(json: BulkApprovalRequest) -> BulkApprovalResponse:
     """Return 409 timecard_changed if the approvable timecards changed after the summary."""
     calculator = create_request_calculator(json)
-    count = approvals.approve_all_timecards(get_current_admin(), calculator, json.approval_digest)
-    db.session.commit()
+    with limit_concurrent_computations():
+        count = approvals.approve_all_timecards(
+            get_current_admin(), calculator, json.approval_digest
+        )
+        db.session.commit()
     return BulkApprovalResponse(approved_count=count)
 
 

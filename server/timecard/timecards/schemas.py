@@ -80,6 +80,10 @@ class TimecardQuery(RangeRequest, PageQuery):
     has_exceptions: bool | None = None
     needs_approval: bool | None = None
 
+    @property
+    def is_filtered(self) -> bool:
+        return self.has_exceptions is not None or self.needs_approval is not None
+
 
 class TimecardSummaryQuery(RangeRequest):
     associate_id: UUID | None = None
