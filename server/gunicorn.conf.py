@@ -22,13 +22,15 @@ control_socket_disable = True
 def post_worker_init(worker: Any) -> None:
     # Otherwise each full collection scans the loaded modules, which stalls the worker for 100 ms.
     gc.freeze()
+    socket_server = worker.wsgi.extensions["socket_server"]
+    gevent.spawn(socket_server.close_unauthenticated_sockets_continuously)
 
     def close_sockets_at_shutdown() -> None:
         """Close the websockets, which would otherwise last until graceful_timeout."""
         while worker.alive:
             gevent.sleep(0.5)
         while True:
-            worker.wsgi.extensions["socket_server"].close_sockets()
+            socket_server.close_sockets()
             # The worker accepts connections for up to a second after the signal.
             gevent.sleep(0.5)
 

@@ -24,6 +24,10 @@ def test_malformed_token_is_refused(open_socket, token, expected_code):
     assert open_socket(token).refusal_code == expected_code
 
 
+def test_transport_without_a_valid_token_is_closed(open_socket):
+    assert open_socket("not.a.token").receive_event() == "transport close"
+
+
 def test_refresh_token_is_refused(open_socket, tenant):
     assert open_socket(tenant.refresh_token).refusal_code == "token_invalid"
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping
 from threading import Event
-from typing import Any
+from typing import Any, NoReturn
 from uuid import UUID
 
 from flask import Flask, request
@@ -26,6 +26,7 @@ DEVICE_RESOURCES: set[Resource] = {"associates", "jobs", "questions", "settings"
 # A change of one of these resources can revoke the access of that kind of subscriber.
 REVOKED_KINDS: Mapping[Resource, SubscriberKind] = {"admins": "admin", "devices": "device"}
 LISTEN_TIMEOUT_SECONDS = 5
+AUTHENTICATION_TIMEOUT_SECONDS = 5
 # A client sends nothing but its token.
 MAX_MESSAGE_BYTES = 4096
 
@@ -116,6 +117,15 @@ class SocketServer:
                 if kind == "device":
                     self.socketio.emit("retired", to=sid)
                 self.socketio.server.disconnect(sid)
+
+    def close_unauthenticated_sockets_continuously(self) -> NoReturn:
+        """Engine.IO keeps a transport that answers pings, even if it never sends a valid token."""
+        while True:
+            sockets = list(self.socketio.server.eio.sockets.values())
+            self.socketio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
+            for socket in sockets:
+                if not self.socketio.server.manager.sid_from_eio_sid(socket.sid, "/"):
+                    socket.close(wait=False)
 
     def close_sockets(self) -> None:
         """Close every transport, which makes its client reconnect."""
