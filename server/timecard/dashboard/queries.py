@@ -1,18 +1,22 @@
-from collections.abc import Sequence
+"""The statements are built once, because every administrator refetches them after each change."""
+
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, bindparam, exists, func, select, tuple_
+from sqlalchemy import exists, func, select, tuple_
 from sqlalchemy.orm import aliased, joinedload
 
 from timecard.api.pagination import Page, PageQuery, fetch_page
 from timecard.associates.models import Associate
 from timecard.clock import get_current_time
 from timecard.dashboard.conditions import (
-    build_late_shift_condition,
-    build_missing_clock_out_condition,
-    build_offline_device_condition,
-    build_status_condition,
+    IS_LATE_SHIFT,
+    IS_MISSING_CLOCK_OUT,
+    IS_OFFLINE_DEVICE,
+    IS_OWN_ASSOCIATE,
+    NEEDS_REVIEW,
+    ORG_ID,
+    build_parameters,
 )
 from timecard.database import db
 from timecard.devices.models import Device
@@ -27,7 +31,7 @@ LATEST_PUNCH_LIMIT = 6
 SHIFT_ORDER = (Shift.date, Shift.start, Shift.id)
 SELECT_SHIFTS = select(Shift).options(joinedload(Shift.associate), joinedload(Shift.job))
 SELECT_LATEST_PUNCHES = (
-    select_punches(Punch.org_id == bindparam("org_id"), IS_ACCEPTED)
+    select_punches(Punch.org_id == ORG_ID, IS_ACCEPTED)
     .order_by(*LATEST_FIRST)
     .limit(LATEST_PUNCH_LIMIT)
 )
@@ -41,89 +45,71 @@ PREVIOUS_PUNCH_TIME = (
     )
     .scalar_subquery()
 )
+SELECT_UNREVIEWED_PUNCHES = (
+    select_punches(NEEDS_REVIEW)
+    .add_columns(PREVIOUS_PUNCH_TIME)
+    .order_by(*LATEST_FIRST)
+    .limit(ATTENTION_ROW_LIMIT)
+)
+SELECT_MISSING_CLOCK_OUTS = (
+    select(Associate)
+    .where(IS_OWN_ASSOCIATE, IS_MISSING_CLOCK_OUT)
+    .order_by(Associate.shift_started_at.desc(), Associate.id)
+    .limit(ATTENTION_ROW_LIMIT)
+)
+SELECT_OFFLINE_DEVICES = (
+    select(Device)
+    .where(IS_OFFLINE_DEVICE)
+    .order_by(Device.last_seen_at, Device.id)
+    .limit(ATTENTION_ROW_LIMIT)
+)
+# The window function yields the count from the same evaluation of the costliest condition.
+FIRST_LATE_SHIFTS = (
+    select(Shift.id, func.count().over().label("late_count"))
+    .where(IS_LATE_SHIFT)
+    .order_by(*SHIFT_ORDER)
+    .limit(ATTENTION_ROW_LIMIT)
+    .subquery()
+)
+SELECT_LATE_SHIFTS = (
+    SELECT_SHIFTS.add_columns(FIRST_LATE_SHIFTS.c.late_count)
+    .join(FIRST_LATE_SHIFTS, FIRST_LATE_SHIFTS.c.id == Shift.id)
+    .order_by(*SHIFT_ORDER)
+)
+SELECT_COUNTS = select(
+    func.count().filter(Associate.active, Associate.status == "working").label("working_count"),
+    func.count().filter(Associate.active, Associate.status == "break").label("break_count"),
+    func.count().filter(IS_MISSING_CLOCK_OUT).label("missing_clock_out_count"),
+    select(func.count()).where(NEEDS_REVIEW).label("needs_review_count"),
+    select(func.count()).where(IS_OFFLINE_DEVICE).label("offline_device_count"),
+).where(IS_OWN_ASSOCIATE)
+# max() reads one index entry; EXISTS can scan other organizations' punches first.
+LATEST_PUNCH_TIME = select(func.max(Punch.punch_time)).where(Punch.org_id == ORG_ID)
+SELECT_SETUP_PROGRESS = select(
+    exists().where(IS_OWN_ASSOCIATE).label("has_associate"),
+    exists().where(Device.org_id == ORG_ID, Device.status == "active").label("has_device"),
+    LATEST_PUNCH_TIME.scalar_subquery().is_not(None).label("has_punch"),
+)
 
 
 def get_dashboard(org_id: UUID) -> dict[str, Any]:
-    organization, now = get_organization(org_id), get_current_time()
-    is_late = build_late_shift_condition(organization, now)
-    is_missing_clock_out = build_missing_clock_out_condition(organization, now)
-    is_offline = build_offline_device_condition(organization, now)
-    needs_review = (Punch.org_id == org_id) & Punch.needs_review
-
-    missing_clock_outs = (
-        select(Associate)
-        .where(is_missing_clock_out)
-        .order_by(Associate.shift_started_at.desc(), Associate.id)
-    )
-    offline_devices = select(Device).where(is_offline).order_by(Device.last_seen_at, Device.id)
-    late_count, late_shifts = summarize_late_shifts(is_late)
-    counts = count_rows(
-        working_count=build_status_condition(organization, "working"),
-        break_count=build_status_condition(organization, "break"),
-        needs_review_count=needs_review,
-        missing_clock_out_count=is_missing_clock_out,
-        offline_device_count=is_offline,
-    )
+    parameters = build_parameters(get_organization(org_id), get_current_time())
+    late_rows = db.session.execute(SELECT_LATE_SHIFTS, parameters).all()
+    counts = db.session.execute(SELECT_COUNTS, parameters).one()
     return {
-        "counts": {**counts._asdict(), "late_count": late_count},
-        "setup": get_setup_progress(org_id),
-        "missing_clock_outs": db.session.scalars(
-            missing_clock_outs.limit(ATTENTION_ROW_LIMIT)
-        ).all(),
-        "unreviewed_punches": list_unreviewed_punches(needs_review),
-        "late_shifts": late_shifts,
-        "offline_devices": db.session.scalars(offline_devices.limit(ATTENTION_ROW_LIMIT)).all(),
-        "latest_punches": db.session.scalars(SELECT_LATEST_PUNCHES, {"org_id": org_id}).all(),
+        "counts": {**counts._asdict(), "late_count": late_rows[0].late_count if late_rows else 0},
+        "setup": db.session.execute(SELECT_SETUP_PROGRESS, parameters).one(),
+        "missing_clock_outs": db.session.scalars(SELECT_MISSING_CLOCK_OUTS, parameters).all(),
+        "unreviewed_punches": [
+            {"punch": punch, "previous_punch_time": punch_time}
+            for punch, punch_time in db.session.execute(SELECT_UNREVIEWED_PUNCHES, parameters)
+        ],
+        "late_shifts": [row.Shift for row in late_rows],
+        "offline_devices": db.session.scalars(SELECT_OFFLINE_DEVICES, parameters).all(),
+        "latest_punches": db.session.scalars(SELECT_LATEST_PUNCHES, parameters).all(),
     }
 
 
-def count_rows(**conditions: ColumnElement[bool]) -> Row[*tuple[int, ...]]:
-    """Count the rows that match each condition, in one statement."""
-    counts = [
-        select(func.count()).where(condition).scalar_subquery().label(name)
-        for name, condition in conditions.items()
-    ]
-    return db.session.execute(select(*counts)).one()
-
-
-def get_setup_progress(org_id: UUID) -> Row[bool, bool, bool]:
-    # max() reads one index entry; EXISTS can scan other organizations' punches first.
-    latest_punch_time = select(func.max(Punch.punch_time)).where(Punch.org_id == org_id)
-    statement = select(
-        exists().where(Associate.org_id == org_id).label("has_associate"),
-        exists().where(Device.org_id == org_id, Device.status == "active").label("has_device"),
-        latest_punch_time.scalar_subquery().is_not(None).label("has_punch"),
-    )
-    return db.session.execute(statement).one()
-
-
-def list_unreviewed_punches(needs_review: ColumnElement[bool]) -> Sequence[dict[str, Any]]:
-    rows = db.session.execute(
-        select_punches(needs_review)
-        .add_columns(PREVIOUS_PUNCH_TIME)
-        .order_by(*LATEST_FIRST)
-        .limit(ATTENTION_ROW_LIMIT)
-    )
-    return [{"punch": punch, "previous_punch_time": punch_time} for punch, punch_time in rows]
-
-
-def summarize_late_shifts(is_late: ColumnElement[bool]) -> tuple[int, list[Shift]]:
-    """Return the count and the first shifts from one evaluation of the costliest condition."""
-    first_shifts = (
-        select(Shift.id, func.count().over().label("late_count"))
-        .where(is_late)
-        .order_by(*SHIFT_ORDER)
-        .limit(ATTENTION_ROW_LIMIT)
-        .subquery()
-    )
-    rows = db.session.execute(
-        SELECT_SHIFTS.add_columns(first_shifts.c.late_count)
-        .join(first_shifts, first_shifts.c.id == Shift.id)
-        .order_by(*SHIFT_ORDER)
-    ).all()
-    return (rows[0].late_count if rows else 0), [row.Shift for row in rows]
-
-
 def list_late_shifts(org_id: UUID, query: PageQuery) -> Page[Shift]:
-    is_late = build_late_shift_condition(get_organization(org_id), get_current_time())
-    return fetch_page(SELECT_SHIFTS.where(is_late), SHIFT_ORDER, query)
+    parameters = build_parameters(get_organization(org_id), get_current_time())
+    return fetch_page(SELECT_SHIFTS.where(IS_LATE_SHIFT).params(parameters), SHIFT_ORDER, query)
