@@ -21,6 +21,7 @@ export const DEFAULT_SETTINGS = {
   paidBreakMaxMinutes: 20,
   overtimeRule: 'weekly',
 };
+const FIRST_SITE_NAMES = {en: 'Main site', es: 'Sitio principal'};
 const TABLE_NAMES = [
   'admins',
   'sessions',
@@ -87,7 +88,8 @@ export function createDatabase(getTime) {
       ...Object.fromEntries(TABLE_NAMES.map(name => [name, new Map()])),
     };
     organizations.set(organization.id, organization);
-    insertRow(organization, 'sites', {name: 'Main site'});
+    const name = FIRST_SITE_NAMES[organization.settings.defaultLanguage];
+    insertRow(organization, 'sites', {name});
     return organization;
   }
 

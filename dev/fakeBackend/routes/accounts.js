@@ -45,6 +45,7 @@ function signUp({database, body}) {
   const organization = database.createOrganization({
     name: body.organizationName,
     timeZone: body.timeZone,
+    defaultLanguage: body.defaultLanguage ?? 'en',
   });
   return createSession(
     database,

@@ -22,6 +22,15 @@ def test_signup_creates_a_first_site(app, client):
     assert len(create_client(app, token).get("/sites").json["items"]) == 1
 
 
+def test_signup_names_the_first_site_in_the_default_language(app, client):
+    signup = build_signup(defaultLanguage="es")
+    token = client.post("/auth/signup", json=signup).json["accessToken"]
+
+    [site] = create_client(app, token).get("/sites").json["items"]
+
+    assert site["name"] == "Sitio principal"
+
+
 def test_signup_refuses_an_email_in_use(client, tenant):
     response = client.post("/auth/signup", json=build_signup(email=tenant.email.upper()))
 

@@ -16,7 +16,9 @@ from timecard.threads import run_in_thread
 
 
 def create_owner_and_organization(signup: SignupRequest) -> AdminUser:
-    organization = create_organization(signup.organization_name, signup.time_zone)
+    organization = create_organization(
+        signup.organization_name, signup.time_zone, signup.default_language
+    )
     return create_admin(organization.id, signup.email, signup.password, "owner")
 
 

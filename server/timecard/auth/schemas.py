@@ -5,6 +5,7 @@ from pydantic import AfterValidator, StringConstraints
 
 from timecard.api.schemas import ApiModel, Email, Name
 from timecard.auth.models import AdminRole
+from timecard.organizations.models import Language
 from timecard.organizations.schemas import TimeZone
 
 
@@ -28,6 +29,7 @@ class SignupRequest(ApiModel):
     time_zone: TimeZone
     email: Email
     password: NewPassword
+    default_language: Language = "en"
 
 
 class LoginRequest(ApiModel):

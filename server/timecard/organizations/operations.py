@@ -8,17 +8,17 @@ from timecard.database import assign_attributes, db, get_org_row, translate_cons
 from timecard.devices.operations import delete_unlisted_devices
 from timecard.errors import ConflictError, InvalidFieldError
 from timecard.live.changes import record_change
-from timecard.organizations.models import Organization, Site
+from timecard.organizations.models import Language, Organization, Site
 from timecard.organizations.schemas import SettingsUpdate
 
-FIRST_SITE_NAME = "Main site"
+FIRST_SITE_NAMES: dict[Language, str] = {"en": "Main site", "es": "Sitio principal"}
 
 
-def create_organization(name: str, time_zone: str) -> Organization:
-    organization = Organization(name=name, time_zone=time_zone)
+def create_organization(name: str, time_zone: str, language: Language = "en") -> Organization:
+    organization = Organization(name=name, time_zone=time_zone, default_language=language)
     db.session.add(organization)
     db.session.flush()
-    create_site(organization.id, FIRST_SITE_NAME)
+    create_site(organization.id, FIRST_SITE_NAMES[language])
     return organization
 
 
