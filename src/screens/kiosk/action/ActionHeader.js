@@ -10,6 +10,7 @@ import {STATUS_TONES} from '@constants/punches';
 import {SIZES, SPACING} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
 import {createStyleHook} from '@providers/ThemeProvider';
+import {joinDetails} from '@utils/joinDetails';
 import {useKioskLayout} from '../common/useKioskLayout';
 
 export function ActionHeader({associate, jobName, time, onDone}) {
@@ -41,9 +42,10 @@ export function ActionHeader({associate, jobName, time, onDone}) {
             <AppText
               variant={isSpacious ? 'kioskBody' : 'body'}
               color="secondaryText">
-              {[t('kiosk.action.since', {time: formatTime(sinceTime)}), jobName]
-                .filter(Boolean)
-                .join(' · ')}
+              {joinDetails([
+                t('kiosk.action.since', {time: formatTime(sinceTime)}),
+                jobName,
+              ])}
             </AppText>
           )}
         </Row>

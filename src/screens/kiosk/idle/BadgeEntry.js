@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '@components/buttons/IconButton';
 import {FONTS, SIZES, SPACING} from '@constants/theme';
 import {MAX_BADGE_LENGTH} from '@kiosk/readerInput';
 import {createStyleHook, useTheme} from '@providers/ThemeProvider';
+import {BackspaceButton} from '../common/BackspaceButton';
 import {EntryDisplay} from '../common/EntryDisplay';
 import {DIGIT_ROWS, Keypad} from '../common/Keypad';
 import {useKioskLayout} from '../common/useKioskLayout';
@@ -70,13 +70,7 @@ export function BadgeEntry({onSubmit, isBusy}) {
         }
         leading={isBusy && <ActivityIndicator color={colors.primaryText} />}
         trailing={
-          <IconButton
-            icon="backspace-outline"
-            label={t('kiosk.keys.backspace')}
-            color="secondaryText"
-            size={SIZES.kioskTarget}
-            onPress={() => setBadgeId(badgeId.slice(0, -1))}
-          />
+          <BackspaceButton onPress={() => setBadgeId(badgeId.slice(0, -1))} />
         }
       />
       <Keypad

@@ -1,10 +1,10 @@
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from '@components/buttons/IconButton';
 import {AppText} from '@components/display/AppText';
 import {FONTS, SIZES, SPACING} from '@constants/theme';
 import {splitTimeDigits} from '@kiosk/missedPunch';
 import {createStyleHook} from '@providers/ThemeProvider';
+import {BackspaceButton} from '../common/BackspaceButton';
 import {EntryDisplay} from '../common/EntryDisplay';
 import {DIGIT_ROWS, Keypad} from '../common/Keypad';
 import {useKioskLayout} from '../common/useKioskLayout';
@@ -39,11 +39,7 @@ export function TimeEntry({
         hasError={hasError}
         valueStyle={styles.time}
         trailing={
-          <IconButton
-            icon="backspace-outline"
-            label={t('kiosk.keys.backspace')}
-            color="secondaryText"
-            size={SIZES.kioskTarget}
+          <BackspaceButton
             onPress={() => onChange({meridiem, digits: digits.slice(0, -1)})}
           />
         }

@@ -5,6 +5,7 @@ import {Row} from '@components/layout/Row';
 import {SPACING} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
 import {useKiosk} from '@providers/KioskProvider';
+import {joinDetails} from '@utils/joinDetails';
 import {formatWorkedTime} from '../common/formatWorkedTime';
 import {KioskScreen} from '../common/KioskScreen';
 import {Statistic} from '../common/Statistic';
@@ -14,12 +15,11 @@ import {ResourceContent} from './ResourceContent';
 
 export function HoursScreen({associate, hours}) {
   const {t} = useTranslation();
-  const {getLocalDate, formatMonthDay} = useFormatters();
+  const {getLocalDate, formatDateRange} = useFormatters();
   const {isTablet} = useKioskLayout();
   const today = getLocalDate(useKiosk().runtime.clock.getTime());
   const period =
-    hours.data &&
-    `${formatMonthDay(hours.data.rangeStart)} – ${formatMonthDay(hours.data.rangeEnd)}`;
+    hours.data && formatDateRange(hours.data.rangeStart, hours.data.rangeEnd);
 
   function renderHours({
     regularSeconds,
@@ -71,7 +71,7 @@ export function HoursScreen({associate, hours}) {
   return (
     <KioskScreen
       title={t('kiosk.hours.title')}
-      subtitle={[associate.displayName, period].filter(Boolean).join(' · ')}>
+      subtitle={joinDetails([associate.displayName, period])}>
       <ResourceContent resource={hours}>{renderHours}</ResourceContent>
     </KioskScreen>
   );

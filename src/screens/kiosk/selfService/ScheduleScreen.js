@@ -10,6 +10,7 @@ import {isOvernightShift} from '@kiosk/shifts';
 import {useKiosk} from '@providers/KioskProvider';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {addDays} from '@utils/formatters';
+import {joinDetails} from '@utils/joinDetails';
 import {findJobName} from '../common/findJobName';
 import {KioskMessage} from '../common/KioskMessage';
 import {KioskScreen} from '../common/KioskScreen';
@@ -31,12 +32,10 @@ export function ScheduleScreen({associate, catalog, schedule}) {
 
   function renderShift(shift) {
     const isOvernight = isOvernightShift(shift);
-    const caption = [
+    const caption = joinDetails([
       findJobName(catalog, shift.jobId),
       isOvernight && t('kiosk.schedule.overnight'),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
     return (
       <View key={shift.id} style={styles.shift}>
         <Row gap={SPACING.sm}>

@@ -9,6 +9,7 @@ import {useConfirmedAction} from '@hooks/useConfirmedAction';
 import {useFormatters} from '@hooks/useFormatters';
 import {getPunchTime} from '@kiosk/buildPunches';
 import {useKiosk} from '@providers/KioskProvider';
+import {joinDetails} from '@utils/joinDetails';
 
 /** @param {{records: import('@kiosk/createPunchQueue').PunchRecord[]}} props */
 export function PunchRecordCard({title, records}) {
@@ -43,7 +44,10 @@ export function PunchRecordCard({title, records}) {
           />
         }
         title={record.displayName}
-        subtitle={`${t(`punchTypes.${punch.type}`)} · ${formatDateTime(getPunchTime(punch))}`}
+        subtitle={joinDetails([
+          t(`punchTypes.${punch.type}`),
+          formatDateTime(getPunchTime(punch)),
+        ])}
         trailing={
           rejectReason &&
           !isStored && (
