@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import * as yup from 'yup';
@@ -16,6 +17,8 @@ export function CreateOrganizationScreen({navigation}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {locale} = useAdapters();
+  const emailRef = useRef(null);
+  const passwordRef = useRef(null);
   const form = useApiForm({
     initialValues: {
       organizationName: '',
@@ -43,11 +46,22 @@ export function CreateOrganizationScreen({navigation}) {
       <TextField
         label={t('setup.createOrganization.name')}
         autoCapitalize="words"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => emailRef.current.focus()}
         {...form.getInputProps('organizationName')}
       />
       <TimeZoneField {...form.getInputProps('timeZone')} />
-      <EmailField autoComplete="email" {...form.getInputProps('email')} />
+      <EmailField
+        ref={emailRef}
+        autoComplete="email"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordRef.current.focus()}
+        {...form.getInputProps('email')}
+      />
       <PasswordField
+        ref={passwordRef}
         hint={t('setup.createOrganization.passwordHint')}
         autoComplete="new-password"
         enterKeyHint="go"

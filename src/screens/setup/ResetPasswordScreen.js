@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {usePreventRemove} from '@react-navigation/native';
 import * as yup from 'yup';
 import {useSendResetCode} from '@api/accounts';
 import {EmailField} from '@components/inputs/EmailField';
@@ -27,6 +28,8 @@ export function ResetPasswordScreen({navigation}) {
       setRecipient(email.trim());
     },
   });
+  // The system's back action returns to the first step, as the Back button does.
+  usePreventRemove(recipient !== null, () => setRecipient(null));
 
   if (recipient) {
     return (

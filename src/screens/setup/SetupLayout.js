@@ -3,15 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '@components/buttons/Button';
 import {AppText} from '@components/display/AppText';
-import {Logo} from '@components/display/Logo';
 import {Banner} from '@components/feedback/Banner';
-import {Row} from '@components/layout/Row';
 import {SPACING} from '@constants/theme';
-import {useLayout} from '@hooks/useLayout';
 import {createStyleHook} from '@providers/ThemeProvider';
+import {useKioskLayout} from '@screens/kiosk/common/useKioskLayout';
 import {BrandPanel} from './BrandPanel';
-
-const MIN_BRAND_PANEL_HEIGHT = 600;
 
 /** A screen for a form from useApiForm, shown before anyone is signed in. */
 export function SetupLayout({
@@ -26,17 +22,21 @@ export function SetupLayout({
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const {isLandscape, height} = useLayout();
-  const hasBrandPanel = isLandscape && height >= MIN_BRAND_PANEL_HEIGHT;
+  const {isTablet, hasTwoPanes} = useKioskLayout();
+  const margin = {
+    marginTop: hasTwoPanes ? insets.top : 0,
+    marginRight: insets.right,
+    marginBottom: insets.bottom,
+  };
   return (
-    <View style={styles.screen}>
-      {hasBrandPanel && <BrandPanel />}
+    <View style={[styles.screen, hasTwoPanes && styles.twoPanes]}>
+      <BrandPanel isTablet={isTablet} isLandscape={hasTwoPanes} />
       <KeyboardAvoidingView behavior="padding" style={styles.pane}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          style={{marginTop: insets.top, marginBottom: insets.bottom}}
-          contentContainerStyle={styles.content}>
-          <Row style={styles.topRow}>
+          style={margin}
+          contentContainerStyle={[styles.content, isTablet && styles.centered]}>
+          <View>
             {onBack && (
               <Button
                 variant="text"
@@ -47,9 +47,6 @@ export function SetupLayout({
                 style={styles.back}
               />
             )}
-            {!hasBrandPanel && <Logo />}
-          </Row>
-          <View>
             <AppText variant="largeTitle" role="heading">
               {title}
             </AppText>
@@ -72,17 +69,21 @@ export function SetupLayout({
 }
 
 const useStyles = createStyleHook(colors => ({
-  screen: {flex: 1, flexDirection: 'row', backgroundColor: colors.surface},
+  screen: {flex: 1, backgroundColor: colors.surface},
+  twoPanes: {flexDirection: 'row'},
   pane: {flex: 1},
   content: {
     flexGrow: 1,
     width: '100%',
     maxWidth: 480,
     alignSelf: 'center',
-    justifyContent: 'center',
     gap: SPACING.lg,
     padding: SPACING.xl,
   },
-  topRow: {justifyContent: 'space-between'},
-  back: {marginLeft: -SPACING.lg},
+  centered: {justifyContent: 'center'},
+  back: {
+    alignSelf: 'flex-start',
+    marginLeft: -SPACING.lg,
+    marginTop: -SPACING.md,
+  },
 }));

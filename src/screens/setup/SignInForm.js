@@ -27,6 +27,7 @@ export function SignInForm({onSubmit, isAutofillEnabled, ...layoutProps}) {
       <EmailField
         autoComplete={isAutofillEnabled ? 'email' : 'off'}
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => passwordRef.current.focus()}
         {...form.getInputProps('email')}
       />
