@@ -68,6 +68,7 @@ test('checking a badge', async ({kiosk, workplace, page, t, captureScreen}) => {
 test('clock set back', async ({kiosk, workplace, page, t, captureScreen}) => {
   await kiosk.registerTablet(workplace);
   await kiosk.setOffline(true);
+  await kiosk.getText(t('kiosk.idle.offline', {count: 0})).waitFor();
   await page.clock.setSystemTime(Date.now() - 86_400_000);
   await page.clock.runFor(60_000);
   await kiosk.getText(t('kiosk.idle.clockWarning')).waitFor();

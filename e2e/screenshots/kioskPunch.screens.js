@@ -95,6 +95,7 @@ test('attestation', async ({kiosk, workplace, t, captureScreen}) => {
       type: 'text',
       required: false,
     },
+    {text: 'Did you return your equipment?', type: 'yesno'},
   ]) {
     await workplace.api.post('/questions', {appliesTo: ['in'], ...question});
   }

@@ -41,7 +41,9 @@ export function ActionHeader({associate, jobName, time, onDone}) {
           {status !== 'off' && (
             <AppText
               variant={isSpacious ? 'kioskBody' : 'body'}
-              color="secondaryText">
+              color="secondaryText"
+              numberOfLines={2}
+              style={styles.details}>
               {joinDetails([
                 t('kiosk.action.since', {time: formatTime(sinceTime)}),
                 jobName,
@@ -62,4 +64,7 @@ export function ActionHeader({associate, jobName, time, onDone}) {
   );
 }
 
-const useStyles = createStyleHook(() => ({greeting: {flex: 1, gap: 2}}));
+const useStyles = createStyleHook(() => ({
+  greeting: {flex: 1, gap: 2},
+  details: {flexShrink: 1},
+}));

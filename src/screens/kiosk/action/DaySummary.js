@@ -52,7 +52,7 @@ export function DaySummary({shift, schedule, hours, time, onMissedPunch}) {
             label={t('kiosk.action.todayShift')}
             value={formatShift()}
           />
-          <Row gap={gap}>
+          <Row gap={gap} isWrapping style={styles.totals}>
             <Statistic
               variant={variant}
               label={t('kiosk.action.workedToday')}
@@ -98,5 +98,6 @@ const useStyles = createStyleHook(colors => ({
   },
   wideCard: {flexDirection: 'row', alignItems: 'center', paddingLeft: 28},
   content: {flex: 1},
+  totals: {flexShrink: 1},
   link: {alignSelf: 'flex-start', margin: -SPACING.sm, marginTop: 0},
 }));

@@ -12,10 +12,10 @@ import {useKioskLayout} from '../common/useKioskLayout';
 export function PunchTile({type, hint, isFilled, isSingle, onPress}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {isTablet, isSpacious, hasTwoPanes} = useKioskLayout();
+  const {isTablet, isSpacious, isShort, hasTwoPanes} = useKioskLayout();
   const tone = PUNCH_TONES[type];
   const label = t(`punchTypes.${type}`);
-  const chipSize = (isSpacious ? 68 : 52) * (isSingle ? 1.5 : 1);
+  const chipSize = (isSpacious ? 68 : 52) * (isSingle && !isShort ? 1.5 : 1);
   const [largeVariant, smallVariant] = isTablet
     ? ['display', 'largeTitle']
     : ['largeTitle', 'title'];
@@ -30,6 +30,7 @@ export function PunchTile({type, hint, isFilled, isSingle, onPress}) {
         hasTwoPanes ? styles.upright : styles.horizontal,
         isFilled && styles.filled,
         isSingle && styles.single,
+        isSingle && isShort && styles.horizontal,
       ]}>
       <Circle size={chipSize} color={isFilled ? 'lightOverlay' : `${tone}Tint`}>
         <Icon

@@ -1,15 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '@components/buttons/IconButton';
-import {SIZES} from '@constants/theme';
+import {useKioskLayout} from './useKioskLayout';
 
 export function BackspaceButton({onPress}) {
   const {t} = useTranslation();
+  const {targetSize} = useKioskLayout();
   return (
     <IconButton
       icon="backspace-outline"
       label={t('kiosk.keys.backspace')}
       color="secondaryText"
-      size={SIZES.kioskTarget}
+      size={targetSize}
       onPress={onPress}
     />
   );

@@ -4,26 +4,34 @@ import {AppText} from '@components/display/AppText';
 import {Icon} from '@components/display/Icon';
 import {FONTS, RADII, SIZES, SPACING} from '@constants/theme';
 import {createStyleHook} from '@providers/ThemeProvider';
+import {useKioskLayout} from './useKioskLayout';
 
 export const DIGIT_ROWS = ['123', '456', '789'].map(row => [...row]);
 
 const MAX_KEY_HEIGHT = 92;
+const MAX_PHONE_FONT_SIZE = 26;
 
 /**
  * The kiosk draws its own keys, since an attached reader hides the system
  * keyboard. A key is a character, which goes to onCharacter, or
- * {label, icon, onPress, isPrimary, widthFactor}.
+ * {label, icon, onPress, isPrimary, widthFactor}. On a phone, keys shrink to
+ * SIZES.touchTarget before the screen scrolls.
  */
 export function Keypad({
   rows,
   onCharacter,
-  gap = SPACING.md,
+  gap = SPACING.sm,
   minKeyHeight = SIZES.keypadKey,
   maxKeyHeight = MAX_KEY_HEIGHT,
   fontSize = 32,
   isOutlined,
 }) {
   const styles = useStyles();
+  const {isTablet} = useKioskLayout();
+  const minHeight = isTablet ? minKeyHeight : SIZES.touchTarget;
+  const keyFontSize = isTablet
+    ? fontSize
+    : Math.min(fontSize, MAX_PHONE_FONT_SIZE);
 
   function renderKey(key, index) {
     const isCharacter = typeof key === 'string';
@@ -47,7 +55,7 @@ export function Keypad({
           {flex: widthFactor},
         ]}>
         {icon ? (
-          <Icon name={icon} size={fontSize} color={color} />
+          <Icon name={icon} size={keyFontSize} color={color} />
         ) : (
           <AppText
             variant="kioskLabel"
@@ -56,7 +64,7 @@ export function Keypad({
             style={
               isCharacter && [
                 styles.character,
-                {fontSize, lineHeight: fontSize * 1.5},
+                {fontSize: keyFontSize, lineHeight: keyFontSize * 1.5},
               ]
             }>
             {label}
@@ -70,7 +78,7 @@ export function Keypad({
   return (
     <View style={[styles.keypad, {gap, maxHeight}]}>
       {rows.map((keys, index) => (
-        <View key={index} style={[styles.row, {gap, minHeight: minKeyHeight}]}>
+        <View key={index} style={[styles.row, {gap, minHeight}]}>
           {keys.map(renderKey)}
         </View>
       ))}

@@ -6,11 +6,11 @@ import {createStyleHook} from '@providers/ThemeProvider';
 import {useKioskLayout} from './useKioskLayout';
 
 /** A centered message that is readable from a distance. The children are the next actions. */
-export function KioskMessage({icon, tone, title, message, children}) {
+export function KioskMessage({icon, tone, title, message, style, children}) {
   const styles = useStyles();
   const {isTablet, isShort} = useKioskLayout();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, style]}>
       {!isShort && (
         <IconChip icon={icon} tone={tone} size={isTablet ? 128 : 88} />
       )}
@@ -25,7 +25,7 @@ export function KioskMessage({icon, tone, title, message, children}) {
           {message}
         </AppText>
       </View>
-      <View style={styles.actions}>{children}</View>
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }

@@ -26,10 +26,11 @@ export function KioskScreen({
   const {actions} = useKiosk();
   const {isTablet, isShort, gap, padding} = useKioskLayout();
   // A fixed footer would leave a short screen no room for the content.
+  // A rotation can therefore remount the footer, which must hold no state.
   const isFooterFixed = hasList || !isShort;
   const exitProps = {
     label: exitLabel ?? t('common.back'),
-    icon: exitLabel ? 'close' : 'arrow-left',
+    icon: isTablet && !exitLabel ? 'arrow-left' : 'close',
     onPress: actions.leaveScreen,
   };
   return (

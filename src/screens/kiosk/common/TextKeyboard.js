@@ -11,7 +11,7 @@ const SENTENCE_START_PATTERN = /(^|[.?!] )¿?$/;
 /** An on-screen keyboard that capitalizes each sentence. */
 export function TextKeyboard({value, onChange, maxLength}) {
   const {t} = useTranslation();
-  const {isSpacious, isShort} = useKioskLayout();
+  const {isSpacious} = useKioskLayout();
   const [hasSymbols, setHasSymbols] = useState(false);
   const [isShifted, setIsShifted] = useState(false);
   const isUpperCase = SENTENCE_START_PATTERN.test(value) !== isShifted;
@@ -55,8 +55,7 @@ export function TextKeyboard({value, onChange, maxLength}) {
       },
     ],
   ];
-  const compactKeyHeight = isShort ? SIZES.touchTarget : SIZES.control;
-  const keyHeight = isSpacious ? SIZES.kioskTarget : compactKeyHeight;
+  const keyHeight = isSpacious ? SIZES.kioskTarget : SIZES.control;
   return (
     <Keypad
       isOutlined

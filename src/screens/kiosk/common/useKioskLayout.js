@@ -1,12 +1,12 @@
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {SPACING} from '@constants/theme';
+import {SIZES, SPACING} from '@constants/theme';
 import {useLayout} from '@hooks/useLayout';
 
 const MIN_REGULAR_HEIGHT = 500;
 const MIN_TABLET_SIDE = 600;
 const MIN_SPACIOUS_SIDE = 760;
 
-/** Returns a kiosk screen's layout: its form factor, its gap, and its padding with safe areas. */
+/** Returns a kiosk screen's layout: its form factor, sizes, and padding with safe areas. */
 export function useKioskLayout() {
   const insets = useSafeAreaInsets();
   const {width, height, isLandscape} = useLayout();
@@ -19,6 +19,8 @@ export function useKioskLayout() {
     isShort: height < MIN_REGULAR_HEIGHT,
     hasTwoPanes: isLandscape,
     gap: isSpacious ? 20 : SPACING.md,
+    gutter,
+    targetSize: isTablet ? SIZES.kioskTarget : SIZES.control,
     padding: {
       paddingTop: insets.top + gutter,
       paddingBottom: insets.bottom + gutter,

@@ -13,18 +13,13 @@ import {useTypedText} from './ReaderProvider';
 const LETTER_ROWS = ['ABCDEF', 'GHIJKL', 'MNOPQR', 'STUVWX'].map(row => [
   ...row,
 ]);
-const SHORT_KEYPAD_PROPS = {
-  gap: SPACING.sm,
-  minKeyHeight: SIZES.touchTarget,
-  fontSize: 26,
-};
 const MAX_LARGE_TEXT_LENGTH = 12;
 
 export function BadgeEntry({onSubmit, isBusy}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {colors} = useTheme();
-  const {isShort} = useKioskLayout();
+  const {isTablet, isShort} = useKioskLayout();
   const [badgeId, setBadgeId] = useState('');
   const [hasLetters, setHasLetters] = useState(false);
   const displayedText = useTypedText() || badgeId;
@@ -52,12 +47,15 @@ export function BadgeEntry({onSubmit, isBusy}) {
   const keypadProps = hasLetters
     ? {
         rows: [...LETTER_ROWS, [modeKey, 'Y', 'Z', submitKey]],
-        gap: SPACING.sm,
+        gap: isShort ? SPACING.xs : SPACING.sm,
         minKeyHeight: SIZES.control,
         maxKeyHeight: 74,
         fontSize: 26,
       }
-    : {rows: [...DIGIT_ROWS, [modeKey, '0', submitKey]]};
+    : {
+        rows: [...DIGIT_ROWS, [modeKey, '0', submitKey]],
+        gap: isTablet ? SPACING.md : SPACING.sm,
+      };
 
   return (
     <>
@@ -78,7 +76,6 @@ export function BadgeEntry({onSubmit, isBusy}) {
           setBadgeId(text => (text + character).slice(0, MAX_BADGE_LENGTH))
         }
         {...keypadProps}
-        {...(isShort && SHORT_KEYPAD_PROPS)}
       />
     </>
   );

@@ -26,7 +26,8 @@ const OTHER_LANGUAGES = {
 export function IdleScreen() {
   const {t, i18n} = useTranslation();
   const styles = useStyles();
-  const {hasTwoPanes, isSpacious, gap, padding} = useKioskLayout();
+  const {hasTwoPanes, isTablet, isSpacious, gap, gutter, padding} =
+    useKioskLayout();
   const {runtime, actions} = useKiosk();
   const {allowBadge, allowQr, allowHid} = useSelector(selectCatalog).settings;
   const {isIdentifying} = useSelector(selectVisit);
@@ -66,18 +67,25 @@ export function IdleScreen() {
         hasReaderHint={allowHid && hasKeypad}
         style={[
           padding,
-          hasTwoPanes ? styles.leftPane : {paddingBottom: gap * 1.5},
+          hasTwoPanes
+            ? [styles.leftPane, {paddingRight: gutter}]
+            : [styles.topPane, {paddingBottom: gap * 1.5}],
         ]}
       />
       <View
         style={[
           styles.entryPane,
           padding,
-          hasTwoPanes ? styles.rightPane : {paddingTop: gap},
+          hasTwoPanes
+            ? [styles.rightPane, {paddingLeft: gutter}]
+            : {paddingTop: gap},
         ]}>
         <View style={[styles.entry, isSpacious && {gap: SPACING.lg}]}>
           <Row>
-            <AppText role="heading" variant="title" style={styles.heading}>
+            <AppText
+              role="heading"
+              variant={isTablet ? 'title' : 'heading'}
+              style={styles.heading}>
               {hasKeypad && t('kiosk.idle.enterBadge')}
             </AppText>
             <Button
@@ -101,7 +109,7 @@ export function IdleScreen() {
               )}
               <Button
                 variant={allowBadge || allowHid ? 'outline' : 'primary'}
-                size="large"
+                size={isTablet ? 'large' : 'medium'}
                 icon="qrcode-scan"
                 label={t('kiosk.idle.scanQr')}
                 onPress={() => actions.openScreen(KIOSK_SCREENS.qrScan)}
@@ -123,6 +131,7 @@ const useStyles = createStyleHook(colors => ({
     borderRightWidth: 1,
     borderRightColor: colors.border,
   },
+  topPane: {borderBottomWidth: 1, borderBottomColor: colors.border},
   rightPane: {flex: 1},
   entryPane: {
     flexGrow: 1,

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Button} from '@components/buttons/Button';
-import {AppText} from '@components/display/AppText';
 import {useKiosk} from '@providers/KioskProvider';
 import {useAdapters} from '@providers/ServicesProvider';
 import {selectCatalog} from '@store/kioskSlice';
@@ -29,22 +28,18 @@ export function QrScanScreen() {
   return (
     <KioskScreen title={t('kiosk.idle.scanQr')} exitLabel={t('common.cancel')}>
       {status === 'granted' ? (
-        <>
-          <Viewfinder>
-            {style => (
-              <QrScanner
-                style={style}
-                onScan={actions.submitQrCode}
-                onError={reportError}
-              />
-            )}
-          </Viewfinder>
-          <AppText variant="title" isCentered>
-            {t(
-              isIdentifying ? 'kiosk.idle.checking' : 'kiosk.scan.instruction',
-            )}
-          </AppText>
-        </>
+        <Viewfinder
+          instruction={t(
+            isIdentifying ? 'kiosk.idle.checking' : 'kiosk.scan.instruction',
+          )}>
+          {style => (
+            <QrScanner
+              style={style}
+              onScan={actions.submitQrCode}
+              onError={reportError}
+            />
+          )}
+        </Viewfinder>
       ) : (
         <KioskMessage
           icon={

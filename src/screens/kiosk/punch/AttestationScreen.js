@@ -1,18 +1,17 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {Button} from '@components/buttons/Button';
 import {AppText} from '@components/display/AppText';
-import {Banner} from '@components/feedback/Banner';
 import {ProgressBar} from '@components/feedback/ProgressBar';
 import {QuestionPrompt} from '@components/inputs/QuestionPrompt';
 import {Row} from '@components/layout/Row';
 import {KIOSK_SCREENS} from '@constants/routes';
 import {useKiosk} from '@providers/KioskProvider';
 import {createStyleHook} from '@providers/ThemeProvider';
-import {ButtonBar} from '../common/ButtonBar';
 import {EntryDisplay} from '../common/EntryDisplay';
+import {KioskBanner} from '../common/KioskBanner';
 import {KioskScreen} from '../common/KioskScreen';
+import {RowButton} from '../common/RowButton';
 import {TextKeyboard} from '../common/TextKeyboard';
 import {useKioskLayout} from '../common/useKioskLayout';
 
@@ -21,7 +20,7 @@ const MAX_ANSWER_LENGTH = 200;
 export function AttestationScreen({visit, associate}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {isSpacious} = useKioskLayout();
+  const {isSpacious, gap} = useKioskLayout();
   const {actions} = useKiosk();
   const [index, setIndex] = useState(0);
   const [answers, setAnswers] = useState({});
@@ -61,35 +60,28 @@ export function AttestationScreen({visit, associate}) {
   const footer = (
     <>
       {isAnswerMissing && (
-        <Banner
-          tone="danger"
-          variant="kioskLabel"
-          message={t('kiosk.attestation.required')}
-        />
+        <KioskBanner tone="danger" message={t('kiosk.attestation.required')} />
       )}
-      <ButtonBar isAlwaysRow>
-        <Button
-          size="large"
+      <Row gap={gap}>
+        <RowButton
           variant="secondary"
           label={t('common.back')}
           onPress={index > 0 ? showPreviousQuestion : actions.leaveScreen}
         />
         {!question.required && (
-          <Button
-            size="large"
+          <RowButton
             variant="secondary"
             label={t('kiosk.attestation.skip')}
             onPress={() => submitAnswer('')}
           />
         )}
-        <Button
-          size="large"
+        <RowButton
           label={t(
             isLast ? 'kiosk.attestation.submit' : 'kiosk.attestation.next',
           )}
           onPress={() => submitAnswer(answer)}
         />
-      </ButtonBar>
+      </Row>
     </>
   );
 

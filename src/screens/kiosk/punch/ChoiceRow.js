@@ -19,11 +19,11 @@ export function ChoiceRow({label, options, value, onChange}) {
             role="radio"
             aria-checked={option.value === value}
             size={isTablet ? 'large' : 'small'}
-            variant={option.value === value ? 'primary' : 'secondary'}
+            variant={option.value === value ? 'outline' : 'secondary'}
             label={option.label}
             icon={option.value === value ? 'check' : undefined}
             onPress={() => onChange(option.value)}
-            style={styles.option}
+            style={[styles.option, option.value === value && styles.selected]}
           />
         ))}
       </View>
@@ -31,8 +31,9 @@ export function ChoiceRow({label, options, value, onChange}) {
   );
 }
 
-const useStyles = createStyleHook(() => ({
+const useStyles = createStyleHook(colors => ({
   field: {gap: SPACING.sm},
   options: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  option: {flexGrow: 1},
+  option: {flexGrow: 1, paddingHorizontal: SPACING.sm},
+  selected: {backgroundColor: colors.infoTint},
 }));

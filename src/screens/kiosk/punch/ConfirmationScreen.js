@@ -137,14 +137,16 @@ const useStyles = createStyleHook(colors => ({
   regular: {fontFamily: FONTS.regular},
   details: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     maxWidth: '100%',
-    gap: SPACING.xl,
+    columnGap: SPACING.xl,
+    rowGap: SPACING.sm,
     padding: SPACING.lg,
     borderRadius: RADII.card,
     backgroundColor: colors.darkOverlay,
   },
   wideDetails: {
-    gap: 64,
+    columnGap: 64,
     paddingHorizontal: SPACING.xxxl,
     paddingVertical: SPACING.xl,
   },

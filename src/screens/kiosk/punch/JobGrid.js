@@ -21,7 +21,7 @@ export function JobGrid({jobs, renderJob}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {isTablet, hasTwoPanes} = useKioskLayout();
-  const columnCount = 1 + Number(isTablet) + Number(hasTwoPanes);
+  const columnCount = isTablet ? 2 + Number(hasTwoPanes) : 1;
   const sections = ['job', 'costCenter']
     .map(type => ({
       key: type,

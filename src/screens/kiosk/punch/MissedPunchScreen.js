@@ -2,12 +2,15 @@ import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
 import {Banner} from '@components/feedback/Banner';
+import {Row} from '@components/layout/Row';
 import {SPACING} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
 import {listEnabledPunchTypes} from '@kiosk/punchFlow';
 import {useKiosk} from '@providers/KioskProvider';
 import {createStyleHook} from '@providers/ThemeProvider';
+import {KioskBanner} from '../common/KioskBanner';
 import {KioskScreen} from '../common/KioskScreen';
+import {RowButton} from '../common/RowButton';
 import {useKioskLayout} from '../common/useKioskLayout';
 import {ChoiceRow} from './ChoiceRow';
 import {TimeEntry} from './TimeEntry';
@@ -23,7 +26,7 @@ export function MissedPunchScreen({
   const {t} = useTranslation();
   const styles = useStyles();
   const formatters = useFormatters();
-  const {hasTwoPanes, isTablet} = useKioskLayout();
+  const {hasTwoPanes, isTablet, gap} = useKioskLayout();
   const {actions} = useKiosk();
   const {status, lastPunchTime, lastPunchType} = associate;
   const types = isClockOutForgotten
@@ -40,19 +43,38 @@ export function MissedPunchScreen({
     time: formatters.formatDateTime(lastPunchTime),
   };
 
-  const alternatives =
-    isClockOutForgotten &&
-    ['abandoned', 'continued'].map(choice => (
-      <Button
-        key={choice}
-        size="large"
-        variant="secondary"
-        label={t(`kiosk.missed.choices.${choice}`)}
-        onPress={() => actions.setExpiredShiftChoice(choice)}
-      />
-    ));
-  const alternativeList = (
-    <View style={styles.alternatives}>{alternatives}</View>
+  const submitProps = {
+    label: t('kiosk.missed.submit'),
+    onPress: form.submitForm,
+  };
+  const footer = (
+    <>
+      {form.error && (
+        <KioskBanner
+          tone="danger"
+          message={t(`kiosk.missed.errors.${form.error}`, {
+            time: lastPunch?.time,
+          })}
+        />
+      )}
+      {isClockOutForgotten && (
+        <Row gap={gap}>
+          {['abandoned', 'continued'].map(choice => (
+            <RowButton
+              key={choice}
+              size={isTablet ? 'large' : 'small'}
+              variant="secondary"
+              label={t(`kiosk.missed.choices.${choice}`)}
+              onPress={() => actions.setExpiredShiftChoice(choice)}
+            />
+          ))}
+          {hasTwoPanes && <RowButton {...submitProps} />}
+        </Row>
+      )}
+      {!(isClockOutForgotten && hasTwoPanes) && (
+        <Button size="large" {...submitProps} />
+      )}
+    </>
   );
 
   return (
@@ -64,24 +86,7 @@ export function MissedPunchScreen({
       )}
       subtitle={associate.displayName}
       exitLabel={t('common.cancel')}
-      footer={
-        <>
-          {form.error && (
-            <Banner
-              tone="danger"
-              variant="kioskLabel"
-              message={t(`kiosk.missed.errors.${form.error}`, {
-                time: lastPunch?.time,
-              })}
-            />
-          )}
-          <Button
-            size="large"
-            label={t('kiosk.missed.submit')}
-            onPress={form.submitForm}
-          />
-        </>
-      }>
+      footer={footer}>
       <View style={[styles.form, hasTwoPanes && styles.twoPanes]}>
         <View
           style={[
@@ -126,14 +131,12 @@ export function MissedPunchScreen({
             value={form.date}
             onChange={form.setDate}
           />
-          {hasTwoPanes && alternativeList}
         </View>
         <TimeEntry
           {...form.timeProps}
           hasError={Boolean(form.error)}
           style={hasTwoPanes && styles.pane}
         />
-        {!hasTwoPanes && alternatives && alternativeList}
       </View>
     </KioskScreen>
   );
@@ -145,5 +148,4 @@ const useStyles = createStyleHook(() => ({
   pane: {flex: 1},
   choices: {gap: SPACING.md},
   tabletChoices: {gap: SPACING.xl},
-  alternatives: {flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.md},
 }));

@@ -1,6 +1,5 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '@components/display/AppText';
 import {KIOSK_SCREENS} from '@constants/routes';
 import {useTimeout} from '@hooks/useTimeout';
 import {useKiosk} from '@providers/KioskProvider';
@@ -46,7 +45,7 @@ export function PhotoScreen({visit, associate}) {
       title={t(`punchTypes.${visit.draft.types.at(-1)}`)}
       subtitle={associate.displayName}
       exitLabel={t('common.cancel')}>
-      <Viewfinder>
+      <Viewfinder instruction={t('kiosk.photo.instruction')}>
         {style =>
           status === 'granted' && (
             <camera.PhotoCamera
@@ -58,9 +57,6 @@ export function PhotoScreen({visit, associate}) {
           )
         }
       </Viewfinder>
-      <AppText variant="largeTitle" isCentered>
-        {t('kiosk.photo.instruction')}
-      </AppText>
     </KioskScreen>
   );
 }

@@ -7,7 +7,6 @@ import {createStyleHook} from '@providers/ThemeProvider';
 import {BackspaceButton} from '../common/BackspaceButton';
 import {EntryDisplay} from '../common/EntryDisplay';
 import {DIGIT_ROWS, Keypad} from '../common/Keypad';
-import {useKioskLayout} from '../common/useKioskLayout';
 
 const MAX_DIGIT_COUNT = 4;
 
@@ -21,7 +20,6 @@ export function TimeEntry({
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {isTablet} = useKioskLayout();
   const {digits, meridiem} = value;
   const {hourText, minuteText} = splitTimeDigits(digits);
   const suffix = meridiem ? ` ${meridiem.toUpperCase()}` : '';
@@ -46,8 +44,7 @@ export function TimeEntry({
       />
       <Keypad
         isOutlined
-        gap={SPACING.sm}
-        minKeyHeight={isTablet ? SIZES.kioskTarget : SIZES.control}
+        minKeyHeight={SIZES.kioskTarget}
         rows={[...DIGIT_ROWS, isTwelveHourClock ? [amKey, '0', pmKey] : ['0']]}
         onCharacter={digit =>
           onChange({

@@ -2,18 +2,16 @@ import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
-import {IconButton} from '@components/buttons/IconButton';
-import {Touchable} from '@components/buttons/Touchable';
-import {Icon} from '@components/display/Icon';
 import {KIOSK_SCREENS} from '@constants/routes';
-import {SIZES} from '@constants/theme';
 import {useKiosk} from '@providers/KioskProvider';
+import {createStyleHook} from '@providers/ThemeProvider';
 import {normalizeSearchText} from '@utils/normalizeSearchText';
-import {EntryDisplay} from '../common/EntryDisplay';
 import {KioskMessage} from '../common/KioskMessage';
 import {KioskScreen} from '../common/KioskScreen';
 import {TextKeyboard} from '../common/TextKeyboard';
+import {useKioskLayout} from '../common/useKioskLayout';
 import {JobGrid} from './JobGrid';
+import {JobSearchField} from './JobSearchField';
 import {JobTile} from './JobTile';
 
 const MIN_SEARCHABLE_COUNT = 10;
@@ -31,6 +29,8 @@ function indexActiveJobs(jobs) {
 
 export function TransferScreen({associate, catalog}) {
   const {t} = useTranslation();
+  const styles = useStyles();
+  const {isShort, gap} = useKioskLayout();
   const {actions} = useKiosk();
   const [search, setSearch] = useState('');
   const [isTyping, setIsTyping] = useState(false);
@@ -65,6 +65,14 @@ export function TransferScreen({associate, catalog}) {
     );
   }
 
+  const searchField = jobs.length >= MIN_SEARCHABLE_COUNT && (
+    <JobSearchField
+      value={search}
+      isTyping={isTyping}
+      onPress={() => setIsTyping(!isTyping)}
+      onClear={clearSearch}
+    />
+  );
   const footer = isTyping ? (
     <View>
       <TextKeyboard
@@ -88,41 +96,40 @@ export function TransferScreen({associate, catalog}) {
     />
   );
 
-  return (
-    <KioskScreen hasList footer={footer} {...screenProps}>
-      {jobs.length >= MIN_SEARCHABLE_COUNT && (
-        <Touchable
-          role="searchbox"
-          aria-label={t('common.search')}
-          onPress={() => setIsTyping(!isTyping)}>
-          <EntryDisplay
-            value={search}
-            placeholder={t('kiosk.transfer.search')}
-            leading={<Icon name="magnify" size={28} />}
-            trailing={
-              (isTyping || search !== '') && (
-                <IconButton
-                  icon="close"
-                  label={t('common.clear')}
-                  size={SIZES.kioskTarget}
-                  onPress={clearSearch}
-                />
-              )
-            }
-          />
-        </Touchable>
+  const jobGrid = (
+    <JobGrid
+      jobs={jobs.filter(job => job.searchText.includes(searchText))}
+      renderJob={job => (
+        <JobTile
+          job={job}
+          isCurrent={job.id === associate.currentJobId}
+          isSelected={job.id === selectedJob?.id}
+          onPress={() => selectJob(job)}
+        />
       )}
-      <JobGrid
-        jobs={jobs.filter(job => job.searchText.includes(searchText))}
-        renderJob={job => (
-          <JobTile
-            job={job}
-            isCurrent={job.id === associate.currentJobId}
-            isSelected={job.id === selectedJob?.id}
-            onPress={() => selectJob(job)}
-          />
-        )}
-      />
+    />
+  );
+
+  // On a short screen, a keyboard below the list would leave the list no height.
+  return isShort ? (
+    <KioskScreen hasList {...screenProps}>
+      <View style={[styles.panes, {gap}]}>
+        {jobGrid}
+        <View style={styles.controls}>
+          {searchField || <View />}
+          {footer}
+        </View>
+      </View>
+    </KioskScreen>
+  ) : (
+    <KioskScreen hasList footer={footer} {...screenProps}>
+      {searchField}
+      {jobGrid}
     </KioskScreen>
   );
 }
+
+const useStyles = createStyleHook(() => ({
+  panes: {flex: 1, flexDirection: 'row'},
+  controls: {width: '55%', justifyContent: 'space-between'},
+}));

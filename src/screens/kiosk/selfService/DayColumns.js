@@ -10,7 +10,7 @@ import {useKioskLayout} from '../common/useKioskLayout';
 const MAX_SINGLE_COLUMN_COUNT = 7;
 
 /** One row for each date, in two columns if the screen is wide and the list long. */
-export function DayColumns({dates, today, renderDay}) {
+export function DayColumns({dates, today, renderDay, style}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatDate} = useFormatters();
@@ -21,7 +21,7 @@ export function DayColumns({dates, today, renderDay}) {
       ? [dates.slice(0, splitIndex), dates.slice(splitIndex)]
       : [dates];
   return (
-    <View style={[styles.columns, {gap}]}>
+    <View style={[styles.columns, {gap}, style]}>
       {columns.map(columnDates => (
         <Card key={columnDates[0]} hasRows style={styles.column}>
           {columnDates.map((date, index) => (

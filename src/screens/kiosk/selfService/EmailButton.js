@@ -1,12 +1,11 @@
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {isConnectionError} from '@api/ApiError';
-import {useEmailRequest} from '@api/kiosk';
 import {Button} from '@components/buttons/Button';
-import {Banner} from '@components/feedback/Banner';
 import {SIZES, SPACING} from '@constants/theme';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {getErrorMessage} from '@utils/getErrorMessage';
+import {KioskBanner} from '../common/KioskBanner';
 
 function getFailureMessage(t, error) {
   if (!error) {
@@ -17,26 +16,21 @@ function getFailureMessage(t, error) {
     : getErrorMessage(t, error);
 }
 
-/** @param {{kind: 'schedule' | 'qrCode'}} props */
-export function EmailButton({associate, kind}) {
-  const {t, i18n} = useTranslation();
+/** @param {{request: ReturnType<typeof import('./useAssociateEmail').useAssociateEmail>}} props */
+export function EmailButton({request}) {
+  const {t} = useTranslation();
   const styles = useStyles();
-  const {sendEmail, status, error} = useEmailRequest({
-    associateId: associate.id,
-    kind,
-    language: i18n.language,
-  });
+  const {kind, hasEmail, sendEmail, status, error} = request;
   const renderBanner = (tone, message, icon) => (
-    <Banner
+    <KioskBanner
       tone={tone}
       icon={icon}
       message={message}
-      variant="kioskLabel"
       style={styles.banner}
     />
   );
 
-  if (!associate.hasEmail) {
+  if (!hasEmail) {
     return renderBanner('neutral', t('errors.no_email'), 'email-off-outline');
   }
   if (status === 'sent') {

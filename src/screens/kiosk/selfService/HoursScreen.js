@@ -1,56 +1,38 @@
+import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {Card} from '@components/cards/Card';
 import {AppText} from '@components/display/AppText';
-import {Row} from '@components/layout/Row';
-import {SPACING} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
 import {useKiosk} from '@providers/KioskProvider';
+import {createStyleHook} from '@providers/ThemeProvider';
 import {joinDetails} from '@utils/joinDetails';
 import {formatWorkedTime} from '../common/formatWorkedTime';
 import {KioskScreen} from '../common/KioskScreen';
-import {Statistic} from '../common/Statistic';
 import {useKioskLayout} from '../common/useKioskLayout';
 import {DayColumns} from './DayColumns';
+import {HoursSummary} from './HoursSummary';
 import {ResourceContent} from './ResourceContent';
 
 export function HoursScreen({associate, hours}) {
   const {t} = useTranslation();
   const {getLocalDate, formatDateRange} = useFormatters();
-  const {isTablet} = useKioskLayout();
+  const styles = useStyles();
+  const {isTablet, hasTwoPanes, gap} = useKioskLayout();
   const today = getLocalDate(useKiosk().runtime.clock.getTime());
   const period =
     hours.data && formatDateRange(hours.data.rangeStart, hours.data.rangeEnd);
 
-  function renderHours({
-    regularSeconds,
-    overtimeSeconds,
-    doubleTimeSeconds,
-    dailyTotals,
-  }) {
-    const totals = [
-      ['total', regularSeconds + overtimeSeconds + doubleTimeSeconds],
-      ['regular', regularSeconds],
-      ['overtime', overtimeSeconds],
-      doubleTimeSeconds > 0 && ['doubleTime', doubleTimeSeconds],
-    ].filter(Boolean);
+  function renderHours({dailyTotals, ...totals}) {
     const secondsByDate = new Map(
       dailyTotals.map(day => [day.date, day.workedSeconds]),
     );
     return (
-      <>
-        <Card>
-          <Row isWrapping gap={isTablet ? SPACING.xxxl : SPACING.xl}>
-            {totals.map(([key, seconds]) => (
-              <Statistic
-                key={key}
-                label={t(`kiosk.hours.${key}`)}
-                value={formatWorkedTime(t, seconds)}
-                variant={isTablet ? 'largeTitle' : 'heading'}
-              />
-            ))}
-          </Row>
-        </Card>
+      <View style={[hasTwoPanes && styles.twoPanes, {gap}]}>
+        <HoursSummary
+          totals={totals}
+          style={hasTwoPanes && styles.summaryPane}
+        />
         <DayColumns
+          style={hasTwoPanes && styles.daysPane}
           dates={[...secondsByDate.keys()]}
           today={today}
           renderDay={date => (
@@ -63,8 +45,7 @@ export function HoursScreen({associate, hours}) {
             </AppText>
           )}
         />
-        <AppText color="secondaryText">{t('kiosk.hours.note')}</AppText>
-      </>
+      </View>
     );
   }
 
@@ -76,3 +57,9 @@ export function HoursScreen({associate, hours}) {
     </KioskScreen>
   );
 }
+
+const useStyles = createStyleHook(() => ({
+  twoPanes: {flexDirection: 'row', alignItems: 'flex-start'},
+  daysPane: {flex: 1},
+  summaryPane: {width: '34%'},
+}));

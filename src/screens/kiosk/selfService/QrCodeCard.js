@@ -6,6 +6,7 @@ import {Pill} from '@components/display/Pill';
 import {SPACING} from '@constants/theme';
 import {useLayout} from '@hooks/useLayout';
 import {createStyleHook} from '@providers/ThemeProvider';
+import {useKioskLayout} from '../common/useKioskLayout';
 
 const MAX_CODE_SIZE = 400;
 
@@ -13,6 +14,7 @@ export function QrCodeCard({qrToken, displaySeconds}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {width, height} = useLayout();
+  const {isShort} = useKioskLayout();
   const [remainingSeconds, setRemainingSeconds] = useState(displaySeconds);
 
   useEffect(() => {
@@ -32,7 +34,11 @@ export function QrCodeCard({qrToken, displaySeconds}) {
         style={styles.card}>
         <QrCode
           value={qrToken}
-          size={Math.min(MAX_CODE_SIZE, width * 0.6, height * 0.48)}
+          size={Math.min(
+            MAX_CODE_SIZE,
+            width * 0.6,
+            height * (isShort ? 0.4 : 0.48),
+          )}
         />
       </View>
       <Pill

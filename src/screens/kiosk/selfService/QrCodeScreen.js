@@ -3,8 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {isConnectionError} from '@api/ApiError';
 import {useQrToken} from '@api/kiosk';
 import {Button} from '@components/buttons/Button';
-import {AppText} from '@components/display/AppText';
-import {Banner} from '@components/feedback/Banner';
 import {SPACING} from '@constants/theme';
 import {useTimeout} from '@hooks/useTimeout';
 import {useKiosk} from '@providers/KioskProvider';
@@ -13,7 +11,7 @@ import {getErrorMessage} from '@utils/getErrorMessage';
 import {KioskMessage} from '../common/KioskMessage';
 import {KioskScreen} from '../common/KioskScreen';
 import {useKioskLayout} from '../common/useKioskLayout';
-import {EmailButton} from './EmailButton';
+import {QrCodeActions} from './QrCodeActions';
 import {QrCodeCard} from './QrCodeCard';
 
 const DISPLAY_SECONDS = 30;
@@ -22,7 +20,7 @@ export function QrCodeScreen({associate}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {colors} = useTheme();
-  const {hasTwoPanes, isTablet} = useKioskLayout();
+  const {hasTwoPanes} = useKioskLayout();
   const {actions} = useKiosk();
   const {query, regeneration, qrToken} = useQrToken(associate.id);
   useTimeout(DISPLAY_SECONDS * 1000, actions.endVisit, qrToken);
@@ -52,13 +50,16 @@ export function QrCodeScreen({associate}) {
     }
     if (!qrToken) {
       return (
-        <View style={styles.content}>
+        <KioskMessage
+          icon="qrcode"
+          title={t('kiosk.qrCode.loading')}
+          message={t('kiosk.qrCode.loadingHint')}>
           <ActivityIndicator
             size="large"
             color={colors.primaryText}
             aria-label={t('common.loading')}
           />
-        </View>
+        </KioskMessage>
       );
     }
     return (
@@ -66,34 +67,7 @@ export function QrCodeScreen({associate}) {
         key={qrToken}
         style={[styles.content, hasTwoPanes && styles.twoPanes]}>
         <QrCodeCard qrToken={qrToken} displaySeconds={DISPLAY_SECONDS} />
-        <View style={styles.actions}>
-          <AppText
-            variant={isTablet ? 'title' : 'bodyStrong'}
-            isCentered={!hasTwoPanes}>
-            {t('kiosk.qrCode.instruction')}
-          </AppText>
-          {regeneration.isSuccess && (
-            <Banner tone="success" message={t('kiosk.qrCode.regenerated')} />
-          )}
-          {regeneration.isError && (
-            <Banner
-              tone="danger"
-              message={getErrorMessage(t, regeneration.error)}
-            />
-          )}
-          <EmailButton associate={associate} kind="qrCode" />
-          <Button
-            size="large"
-            variant="secondary"
-            icon="refresh"
-            label={t('kiosk.qrCode.regenerate')}
-            isLoading={regeneration.isPending}
-            onPress={() => regeneration.mutate()}
-          />
-          <AppText color="secondaryText" isCentered={!hasTwoPanes}>
-            {t('kiosk.qrCode.regenerateHint')}
-          </AppText>
-        </View>
+        <QrCodeActions associate={associate} regeneration={regeneration} />
       </View>
     );
   }
@@ -115,5 +89,4 @@ const useStyles = createStyleHook(() => ({
     gap: SPACING.xl,
   },
   twoPanes: {flexDirection: 'row', gap: 64},
-  actions: {width: '100%', maxWidth: 420, flexShrink: 1, gap: SPACING.lg},
 }));

@@ -18,12 +18,14 @@ import {useKioskLayout} from '../common/useKioskLayout';
 import {DayColumns} from './DayColumns';
 import {EmailButton} from './EmailButton';
 import {ResourceContent} from './ResourceContent';
+import {useAssociateEmail} from './useAssociateEmail';
 
 export function ScheduleScreen({associate, catalog, schedule}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {getLocalDate, formatShiftTimes} = useFormatters();
   const {isTablet} = useKioskLayout();
+  const emailRequest = useAssociateEmail(associate, 'schedule');
   const today = getLocalDate(useKiosk().runtime.clock.getTime());
   const variant = isTablet ? 'kioskLabel' : 'bodyStrong';
   const dates = Array.from({length: SCHEDULE_DAY_COUNT}, (_, index) =>
@@ -77,7 +79,7 @@ export function ScheduleScreen({associate, catalog, schedule}) {
       subtitle={t('kiosk.schedule.subtitle', {name: associate.displayName})}
       footer={
         catalog.settings.scheduleEmailEnabled && (
-          <EmailButton associate={associate} kind="schedule" />
+          <EmailButton request={emailRequest} />
         )
       }>
       <ResourceContent resource={schedule}>

@@ -12,9 +12,14 @@ export function UnlockBar({onOpenStatus, onLock}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {isWide} = useLayout();
-  const paddingBottom = useSafeAreaInsets().bottom + SPACING.sm;
+  const insets = useSafeAreaInsets();
+  const padding = {
+    paddingBottom: insets.bottom + SPACING.sm,
+    paddingLeft: insets.left + SPACING.lg,
+    paddingRight: insets.right + SPACING.lg,
+  };
   return (
-    <Row style={[styles.bar, {paddingBottom}]}>
+    <Row style={[styles.bar, padding]}>
       {isWide && (
         <>
           <Icon name="lock-open-variant-outline" color="panelWarning" />
@@ -28,13 +33,13 @@ export function UnlockBar({onOpenStatus, onLock}) {
         variant="secondary"
         label={t('kiosk.status.title')}
         onPress={onOpenStatus}
-        style={!isWide && styles.fill}
+        style={!isWide && styles.narrowButton}
       />
       <Button
         size="small"
         label={t('kiosk.unlock.lock')}
         onPress={onLock}
-        style={!isWide && styles.fill}
+        style={!isWide && styles.narrowButton}
       />
     </Row>
   );
@@ -42,11 +47,16 @@ export function UnlockBar({onOpenStatus, onLock}) {
 
 const useStyles = createStyleHook(colors => ({
   bar: {
-    paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.panel,
   },
   fill: {flex: 1},
+  narrowButton: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignSelf: 'stretch',
+    paddingHorizontal: SPACING.xs,
+  },
 }));
