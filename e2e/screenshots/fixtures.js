@@ -60,7 +60,8 @@ async function scaleFonts(page, fontScale) {
           }`
         : '';
     });
-    return rules.join('\n');
+    // addStyleTag refuses an empty string, which a page without Poppins would give.
+    return `${rules.join('\n')}\n`;
   }, fontScale);
   const styleElement = await page.addStyleTag({content});
   await waitForLayout(page);
