@@ -60,6 +60,17 @@ export function VisitNavigator() {
   const ScreenComponent = SCREEN_COMPONENTS[screen];
   const shifts = schedule.data?.items ?? [];
 
+  /** Returns the job that the server gives a clock-in at punchTime, in epoch milliseconds. */
+  function findScheduledJobId(punchTime) {
+    const shift = findRelevantShift(
+      shifts,
+      {status: 'off'},
+      punchTime,
+      formatters,
+    );
+    return shift?.endTime > punchTime ? shift.jobId : null;
+  }
+
   return (
     <TapGuard
       // A double tap on the keypad's Continue key would land on a punch.
@@ -72,6 +83,7 @@ export function VisitNavigator() {
         schedule={schedule}
         hours={hours}
         shift={findRelevantShift(shifts, {status}, time, formatters)}
+        findScheduledJobId={findScheduledJobId}
         isClockOutForgotten={isClockOutForgotten}
       />
     </TapGuard>

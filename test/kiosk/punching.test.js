@@ -94,23 +94,40 @@ test('returns to Idle 4 s after the confirmation', async () => {
   expect(screen.getByText('Enter your badge ID')).toBeOnTheScreen();
 });
 
-test('shows the scheduled job on the confirmation', async () => {
-  const job = workplace.addRow('jobs', {
-    code: 'RCV',
-    name: 'Receiving',
-    type: 'job',
-  });
-  const times = {date: '2026-06-01', start: '08:00', end: '16:30'};
-  workplace.addRow('shifts', {
-    associateId: associate.id,
-    jobId: job.id,
-    ...times,
-  });
-  await openActionScreen();
+describe('the job on a clock-in confirmation', () => {
+  function addShift(start, end) {
+    const job = workplace.addRow('jobs', {
+      code: 'RCV',
+      name: 'Receiving',
+      type: 'job',
+    });
+    workplace.addRow('shifts', {
+      associateId: associate.id,
+      jobId: job.id,
+      date: '2026-06-01',
+      start,
+      end,
+    });
+  }
 
-  await pressControl('Clock in');
+  test("is the scheduled shift's", async () => {
+    addShift('08:00', '16:30');
+    await openActionScreen();
 
-  expect(screen.getByText('Receiving')).toBeOnTheScreen();
+    await pressControl('Clock in');
+
+    expect(screen.getByText('Receiving')).toBeOnTheScreen();
+  });
+
+  test('is absent after the shift has ended', async () => {
+    addShift('01:00', '07:00');
+    await openActionScreen();
+
+    await pressControl('Clock in');
+
+    expect(screen.getByText('Clocked in')).toBeOnTheScreen();
+    expect(screen.queryByText('Receiving')).toBeNull();
+  });
 });
 
 test('records nothing when the associate stays on a short break', async () => {

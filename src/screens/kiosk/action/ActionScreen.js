@@ -24,6 +24,7 @@ export function ActionScreen({
   schedule,
   hours,
   shift,
+  findScheduledJobId,
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -75,7 +76,9 @@ export function ActionScreen({
             hint={getPunchHint(type, hintContext)}
             isFilled={type === predictPunchType(associate, shift, time)}
             onPress={() =>
-              actions.startPunch(type, {scheduledJobId: shift?.jobId})
+              actions.startPunch(type, {
+                scheduledJobId: findScheduledJobId(time),
+              })
             }
           />
         ))}

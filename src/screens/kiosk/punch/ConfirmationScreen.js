@@ -34,7 +34,13 @@ function getNextTime(
   return shift?.endTime > time ? ['shiftEnds', shift.endTime] : null;
 }
 
-export function ConfirmationScreen({visit, associate, catalog, shift}) {
+export function ConfirmationScreen({
+  visit,
+  associate,
+  catalog,
+  shift,
+  findScheduledJobId,
+}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {colors} = useTheme();
@@ -47,7 +53,7 @@ export function ConfirmationScreen({visit, associate, catalog, shift}) {
   const nextTime = getNextTime(visit.recordedPunch, shift, catalog.settings);
   const jobName = findJobName(
     catalog,
-    jobId ?? (type === 'in' && shift?.jobId),
+    jobId ?? (type === 'in' && findScheduledJobId(Date.parse(punchTime))),
   );
   const details = [
     ['time', formatTime(punchTime)],

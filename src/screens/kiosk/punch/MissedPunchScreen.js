@@ -20,7 +20,7 @@ import {useMissedPunchForm} from './useMissedPunchForm';
 export function MissedPunchScreen({
   associate,
   catalog,
-  shift,
+  findScheduledJobId,
   isClockOutForgotten,
 }) {
   const {t} = useTranslation();
@@ -36,7 +36,10 @@ export function MissedPunchScreen({
     types,
     lastPunchTime,
     onSubmit: (type, reportedTime) =>
-      actions.startPunch(type, {reportedTime, scheduledJobId: shift?.jobId}),
+      actions.startPunch(type, {
+        reportedTime,
+        scheduledJobId: findScheduledJobId(Date.parse(reportedTime)),
+      }),
   });
   const lastPunch = lastPunchTime && {
     type: t(`punchTypes.${lastPunchType}`),
