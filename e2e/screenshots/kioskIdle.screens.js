@@ -66,6 +66,8 @@ test('checking a badge', async ({kiosk, workplace, page, t, captureScreen}) => {
 });
 
 test('clock set back', async ({kiosk, workplace, page, t, captureScreen}) => {
+  // A refresh that the socket starts could measure the new offset and correct the clock.
+  await page.routeWebSocket(/socket\.io/, () => {});
   await kiosk.registerTablet(workplace);
   await kiosk.setOffline(true);
   await kiosk.getText(t('kiosk.idle.offline', {count: 0})).waitFor();

@@ -73,6 +73,18 @@ test('no shifts or email', async ({kiosk, workplace, t, captureScreen}) => {
   await captureScreen('kiosk-schedule-empty');
 });
 
+test('monthly hours', async ({kiosk, workplace, t, captureScreen}) => {
+  await workplace.api.patch('/settings', {
+    payPeriod: 'monthly',
+    overtimeRule: 'california',
+  });
+  await workplace.sendPunch('in', 13.5);
+  await workplace.sendPunch('out', 0.1);
+  await openActionScreen({kiosk, workplace});
+  await kiosk.getButton(t('kiosk.hours.title')).click();
+  await captureScreen('kiosk-hours-monthly');
+});
+
 test('new QR code', async ({kiosk, workplace, t, captureScreen}) => {
   await openActionScreen({kiosk, workplace});
   await kiosk.getButton(t('kiosk.qrCode.title')).click();

@@ -84,6 +84,5 @@ const useStyles = createStyleHook(colors => ({
   back: {
     alignSelf: 'flex-start',
     marginLeft: -SPACING.lg,
-    marginTop: -SPACING.md,
   },
 }));

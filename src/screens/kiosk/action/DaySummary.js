@@ -46,7 +46,8 @@ export function DaySummary({shift, schedule, hours, time, onMissedPunch}) {
   return (
     <View style={[styles.card, isWide && styles.wideCard]}>
       <View style={isWide && styles.content}>
-        <Row isWrapping gap={gap}>
+        {/* Wrapping on a phone would move the punch tiles when the values load. */}
+        <Row isWrapping={isWide} gap={gap} style={!isWide && styles.stacked}>
           <Statistic
             variant={variant}
             label={t('kiosk.action.todayShift')}
@@ -98,6 +99,7 @@ const useStyles = createStyleHook(colors => ({
   },
   wideCard: {flexDirection: 'row', alignItems: 'center', paddingLeft: 28},
   content: {flex: 1},
+  stacked: {flexDirection: 'column', alignItems: 'stretch'},
   totals: {flexShrink: 1},
   link: {alignSelf: 'flex-start', margin: -SPACING.sm, marginTop: 0},
 }));
