@@ -31,7 +31,6 @@ export function BottomBar({state, navigation, insets}) {
             style={styles.item}>
             {color => (
               <>
-                {' '}
                 <View style={[styles.icon, isSelected && styles.selected]}>
                   <Icon name={TAB_ICONS[name]} color={color} />
                   <TabBadge count={badges[name]?.count} style={styles.badge} />

@@ -44,7 +44,6 @@ export function Sidebar({state, navigation, insets}) {
               style={[styles.item, isSelected && styles.selected]}>
               {color => (
                 <>
-                  {' '}
                   <Icon name={TAB_ICONS[name]} color={color} />
                   <AppText
                     variant="bodyStrong"
