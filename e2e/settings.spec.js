@@ -1,6 +1,7 @@
 import {expect, test} from './support/fixtures';
 import {openSetting} from './support/settings';
 
+const NOT_SAVED_MESSAGE = 'Your changes were not saved. No connection';
 const MIN_BREAK_LABEL = 'Minimum break (minutes)';
 
 test.beforeEach(({app, organization}) => app.signIn(organization));
@@ -89,8 +90,20 @@ test('a failed save keeps what was typed', async ({app}) => {
 
   await app.getButton('Save').click();
 
-  await expect(app.getText('No connection')).toBeVisible();
+  await expect(app.getText(NOT_SAVED_MESSAGE)).toBeVisible();
   await expect(app.getInput(MIN_BREAK_LABEL)).toHaveValue('30');
+});
+
+test('an edit clears the error of a failed save', async ({app}) => {
+  await openSetting(app, 'Time clock');
+  await app.getInput(MIN_BREAK_LABEL).fill('30');
+  await app.setOffline(true);
+  await app.getButton('Save').click();
+  await app.getText(NOT_SAVED_MESSAGE).waitFor();
+
+  await app.getInput(MIN_BREAK_LABEL).fill('45');
+
+  await expect(app.getText(NOT_SAVED_MESSAGE)).toBeHidden();
 });
 
 test('the language outlasts a restart', async ({app, page}) => {

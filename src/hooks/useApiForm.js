@@ -1,12 +1,15 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormik} from 'formik';
+import {isConnectionError} from '@api/ApiError';
 import {useToast} from '@providers/ToastProvider';
 import {getErrorMessage} from '@utils/getErrorMessage';
 
 /**
  * A Formik form whose onSubmit calls the API. A refusal keeps the values, and
  * shows beside its field or as `submitError`, or in a toast if the user has left.
+ * An edit clears `submitError`. `isServerUnavailable` is true if that error is a
+ * connection failure or a 5xx response, whose message does not name the outcome.
  *
  * @param {object} options Formik's options, plus:
  * @param {Record<string, string>} [options.fieldsByErrorCode] Such as {badge_in_use: 'badgeId'}.
@@ -23,7 +26,7 @@ export function useApiForm({
   const showToast = useToast();
   const isMountedRef = useRef(false);
   const [serverErrors, setServerErrors] = useState({});
-  const [submitError, setSubmitError] = useState(null);
+  const [submitFailure, setSubmitFailure] = useState(null);
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -45,7 +48,9 @@ export function useApiForm({
       const entries = invalidNames.map(name => [name, t('validation.invalid')]);
       setServerErrors(Object.fromEntries(entries));
     } else {
-      setSubmitError(message);
+      const isServerUnavailable =
+        isConnectionError(error) || error.status >= 500;
+      setSubmitFailure({message, isServerUnavailable});
     }
   }
 
@@ -53,7 +58,7 @@ export function useApiForm({
     ...formikOptions,
     async onSubmit(values, helpers) {
       setServerErrors({});
-      setSubmitError(null);
+      setSubmitFailure(null);
       try {
         await onSubmit(values, helpers);
       } catch (error) {
@@ -61,6 +66,8 @@ export function useApiForm({
       }
     },
   });
+
+  useEffect(() => setSubmitFailure(null), [formik.values]);
 
   /** Returns the props that bind any component in components/inputs to a field. */
   function getInputProps(name) {
@@ -86,5 +93,12 @@ export function useApiForm({
     (formik.submitCount > 0 && !formik.isValid) ||
     Object.values(serverErrors).some(Boolean);
 
-  return {...formik, submitForm, submitError, hasFieldErrors, getInputProps};
+  return {
+    ...formik,
+    submitForm,
+    submitError: submitFailure?.message ?? null,
+    isServerUnavailable: Boolean(submitFailure?.isServerUnavailable),
+    hasFieldErrors,
+    getInputProps,
+  };
 }

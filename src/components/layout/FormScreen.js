@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
 import {Banner} from '@components/feedback/Banner';
+import {SaveErrorBanner} from '@components/feedback/SaveErrorBanner';
 import {SIZES} from '@constants/theme';
 import {useDiscardGuard} from '@hooks/useDiscardGuard';
 import {Screen} from './Screen';
@@ -22,14 +23,16 @@ export function FormScreen({
   const {t} = useTranslation();
   useDiscardGuard(form.dirty && !form.isSubmitting && !isClosing);
   // An invalid field can be scrolled out of view, so the footer says so too.
-  const errorMessage =
-    form.submitError ?? (form.hasFieldErrors && t('validation.summary'));
+  const hasErrorSummary = form.hasFieldErrors && !form.submitError;
   return (
     <Screen
       maxWidth={maxWidth}
       footer={
         <>
-          {errorMessage && <Banner tone="danger" message={errorMessage} />}
+          <SaveErrorBanner form={form} />
+          {hasErrorSummary && (
+            <Banner tone="danger" message={t('validation.summary')} />
+          )}
           <Button
             label={submitLabel ?? t('common.save')}
             variant={submitVariant}

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import * as yup from 'yup';
 import {ScrollView} from 'react-native';
 import {Button} from '@components/buttons/Button';
-import {Banner} from '@components/feedback/Banner';
+import {SaveErrorBanner} from '@components/feedback/SaveErrorBanner';
 import {TextField} from '@components/inputs/TextField';
 import {Sheet} from '@components/sheets/Sheet';
 import {useApiForm} from '@hooks/useApiForm';
@@ -48,7 +48,7 @@ export function NameSheet({
           {...form.getInputProps('name')}
         />
       </ScrollView>
-      {form.submitError && <Banner tone="danger" message={form.submitError} />}
+      <SaveErrorBanner form={form} />
     </Sheet>
   );
 }
