@@ -5,13 +5,15 @@ import {Circle} from '@components/display/Circle';
 import {RADII, SPACING} from '@constants/theme';
 import {createStyleHook} from '@providers/ThemeProvider';
 
-export function Skeleton({rowCount = 6}) {
+const ROW_COUNT = 6;
+
+export function Skeleton() {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
     <View role="progressbar" aria-label={t('common.loading')} accessible>
       <Card>
-        {Array.from({length: rowCount}, (_, index) => (
+        {Array.from({length: ROW_COUNT}, (_, index) => (
           <View key={index} style={styles.row}>
             <Circle size={40} color="mutedSurface" />
             <View style={styles.lines}>

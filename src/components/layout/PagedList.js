@@ -1,6 +1,5 @@
 import {ActivityIndicator, FlatList, View} from 'react-native';
-import {ErrorState} from '@components/feedback/ErrorState';
-import {Skeleton} from '@components/feedback/Skeleton';
+import {QueryFallback} from '@components/feedback/QueryFallback';
 import {StaleDataBanner} from '@components/feedback/StaleDataBanner';
 import {RADII, SPACING} from '@constants/theme';
 import {usePullToRefresh} from '@hooks/usePullToRefresh';
@@ -22,17 +21,6 @@ export function PagedList({
   const columnStyle = useColumnStyle(maxWidth, gutter);
   const refreshProps = usePullToRefresh(query);
   const items = query.data ?? [];
-
-  function renderEmptyState() {
-    if (query.data) {
-      return emptyState;
-    }
-    return query.isError ? (
-      <ErrorState error={query.error} onRetry={() => query.refetch()} />
-    ) : (
-      <Skeleton />
-    );
-  }
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isError) {
@@ -57,7 +45,9 @@ export function PagedList({
           {header && <View style={styles.header}>{header}</View>}
         </>
       }
-      ListEmptyComponent={renderEmptyState()}
+      ListEmptyComponent={
+        query.data ? emptyState : <QueryFallback query={query} />
+      }
       ListFooterComponent={
         query.isFetchingNextPage ? (
           <ActivityIndicator color={colors.primaryText} style={styles.footer} />

@@ -47,7 +47,11 @@ export function ScreenHeader({title, subtitle, actions, onBack, maxWidth}) {
 }
 
 const useStyles = createStyleHook(() => ({
-  narrow: {minHeight: 62, justifyContent: 'center', paddingVertical: 8},
+  narrow: {
+    minHeight: 62,
+    justifyContent: 'center',
+    paddingVertical: SPACING.sm,
+  },
   wide: {paddingTop: SPACING.xl},
   back: {marginLeft: -SPACING.md, marginRight: -SPACING.xs},
   titles: {flex: 1},
