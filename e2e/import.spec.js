@@ -12,7 +12,7 @@ test('lists the imported associates', async ({app}) => {
 
   await expect(app.getText('Import complete')).toBeHidden();
   await expect(app.getText('Muñoz, José')).toBeVisible();
-  await expect(app.getText('Badge 004217')).toBeVisible();
+  await expect(app.getText('Row 2 · Badge 004217')).toBeVisible();
 });
 
 test('previews a change without saving it', async ({app, organization}) => {
@@ -29,7 +29,7 @@ test('previews a change without saving it', async ({app, organization}) => {
 test('names the row and the cause of a refusal', async ({app}) => {
   await chooseFile(app, 'Name,Badge ID\nAnn Lee,1.23457E+11');
 
-  await expect(app.getText('Row 2')).toBeVisible();
+  await expect(app.getText('Row 2 · Badge 1.23457E+11')).toBeVisible();
   await expect(app.getText(/number format shortened Badge ID/)).toBeVisible();
   await expect(app.getButton('Nothing to import')).toBeDisabled();
 });

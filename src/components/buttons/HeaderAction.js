@@ -7,8 +7,9 @@ const MIN_WIDTH_FOR_SECONDARY_LABEL = 800;
 
 /** A header button: labelled on a tablet, icon only on a phone. */
 export function HeaderAction({isPrimary, ...buttonProps}) {
-  const {isWide, width} = useLayout();
-  const hasLabel = isPrimary ? isWide : width >= MIN_WIDTH_FOR_SECONDARY_LABEL;
+  const {isWide, width, fontScale} = useLayout();
+  const hasLabel =
+    isWide && (isPrimary || width / fontScale >= MIN_WIDTH_FOR_SECONDARY_LABEL);
   return hasLabel ? (
     <Button
       size="small"

@@ -16,7 +16,10 @@ export function Card({title, action, hasRows, style, children}) {
           {action}
         </View>
       )}
-      <View style={!hasRows && [styles.body, title && styles.bodyBelowTitle]}>
+      <View
+        style={
+          hasRows ? styles.rows : [styles.body, title && styles.bodyBelowTitle]
+        }>
         {children}
       </View>
     </View>
@@ -38,7 +41,8 @@ const useStyles = createStyleHook(colors => ({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: SPACING.md},
+  rows: {flexGrow: 1},
   body: {padding: SPACING.lg, gap: SPACING.lg},
   bodyBelowTitle: {paddingTop: 0},
 }));

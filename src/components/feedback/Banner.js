@@ -22,7 +22,14 @@ export function Banner({
   const styles = useStyles();
   const backgroundColor = useTheme().colors[`${tone}Tint`];
   return (
-    <View role="alert" style={[styles.banner, {backgroundColor}, style]}>
+    <View
+      role="alert"
+      style={[
+        styles.banner,
+        action && styles.withAction,
+        {backgroundColor},
+        style,
+      ]}>
       <Icon name={icon} color={tone} />
       <AppText variant={variant} color={tone} style={styles.message}>
         {message}
@@ -40,5 +47,6 @@ const useStyles = createStyleHook(() => ({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.control,
   },
+  withAction: {paddingRight: SPACING.sm},
   message: {flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md},
 }));

@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
+import {IconButton} from '@components/buttons/IconButton';
 import {useFormatters} from '@hooks/useFormatters';
+import {useLayout} from '@hooks/useLayout';
 import {getErrorMessage} from '@utils/getErrorMessage';
 import {Banner} from './Banner';
 
@@ -8,12 +10,14 @@ import {Banner} from './Banner';
 export function StaleDataBanner({query, style}) {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
+  const {isWide} = useLayout();
   if (!query.isError) {
     return null;
   }
   const lastUpdated = t('common.lastUpdated', {
     time: formatDateTime(query.dataUpdatedAt),
   });
+  const retryProps = {label: t('common.retry'), onPress: () => query.refetch()};
   return (
     <Banner
       tone="warning"
@@ -22,12 +26,11 @@ export function StaleDataBanner({query, style}) {
       message={`${getErrorMessage(t, query.error)}\n${lastUpdated}`}
       style={style}
       action={
-        <Button
-          variant="text"
-          size="small"
-          label={t('common.retry')}
-          onPress={() => query.refetch()}
-        />
+        isWide ? (
+          <Button variant="text" size="small" {...retryProps} />
+        ) : (
+          <IconButton icon="refresh" color="primaryText" {...retryProps} />
+        )
       }
     />
   );

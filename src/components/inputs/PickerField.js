@@ -49,6 +49,6 @@ export function PickerField({
 }
 
 const useStyles = createStyleHook(() => ({
-  control: {paddingRight: SPACING.md},
+  control: {paddingVertical: SPACING.sm, paddingRight: SPACING.md},
   text: {flex: 1, fontSize: 16},
 }));

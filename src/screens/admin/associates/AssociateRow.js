@@ -18,7 +18,7 @@ export function AssociateRow({associate, onPress}) {
         t('common.badgeNumber', {badgeId}),
         currentJob?.name,
       ])}
-      trailing={
+      pill={
         <Pill label={t(`statuses.${status}`)} tone={STATUS_TONES[status]} />
       }
       hasChevron={false}

@@ -17,7 +17,7 @@ export function AttentionRow({item}) {
       }
       title={item.title}
       subtitle={item.subtitle}
-      trailing={isWide && <Pill label={item.label} tone={item.tone} />}
+      pill={isWide && <Pill label={item.label} tone={item.tone} />}
       hasChevron={!isWide}
       hasDivider
       onPress={() => navigation.navigate(...item.destination)}>

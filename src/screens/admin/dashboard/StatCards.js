@@ -5,6 +5,7 @@ import {Touchable} from '@components/buttons/Touchable';
 import {Card} from '@components/cards/Card';
 import {AppText} from '@components/display/AppText';
 import {IconChip} from '@components/display/IconChip';
+import {Row} from '@components/layout/Row';
 import {ROUTES} from '@constants/routes';
 import {SPACING} from '@constants/theme';
 import {createStyleHook} from '@providers/ThemeProvider';
@@ -44,6 +45,17 @@ export function StatCards({counts, isSingleRow}) {
   function renderStat({name, icon, tone, destination}) {
     const label = t(`dashboard.counts.${name}`);
     const value = counts[name].toLocaleString(i18n.language);
+    const iconChip = <IconChip icon={icon} tone={tone} />;
+    const labelText = <AppText color="secondaryText">{label}</AppText>;
+    const valueText = (
+      <AppText
+        variant={isSingleRow ? 'display' : 'largeTitle'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.value}>
+        {value}
+      </AppText>
+    );
     return (
       <Touchable
         key={name}
@@ -51,22 +63,23 @@ export function StatCards({counts, isSingleRow}) {
         style={isSingleRow ? styles.quarter : styles.half}
         onPress={() => navigation.navigate(...destination)}>
         <Card style={styles.card}>
-          <View style={isSingleRow ? styles.stacked : styles.compact}>
-            <IconChip icon={icon} tone={tone} />
-            <View style={styles.text}>
-              <AppText
-                variant={isSingleRow ? 'body' : 'caption'}
-                color="secondaryText">
-                {label}
-              </AppText>
-              <AppText
-                variant={isSingleRow ? 'display' : 'largeTitle'}
-                numberOfLines={1}
-                adjustsFontSizeToFit>
-                {value}
-              </AppText>
+          {isSingleRow ? (
+            <View style={styles.content}>
+              {iconChip}
+              <View>
+                {labelText}
+                {valueText}
+              </View>
             </View>
-          </View>
+          ) : (
+            <View style={styles.content}>
+              <Row>
+                {iconChip}
+                {valueText}
+              </Row>
+              {labelText}
+            </View>
+          )}
         </Card>
       </Touchable>
     );
@@ -80,7 +93,6 @@ const useStyles = createStyleHook(() => ({
   quarter: {flex: 1},
   half: {flexGrow: 1, flexBasis: '40%'},
   card: {flexGrow: 1},
-  stacked: {gap: SPACING.md, marginBottom: -SPACING.xs},
-  compact: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  text: {flexShrink: 1},
+  content: {gap: SPACING.sm, marginBottom: -SPACING.xs},
+  value: {flexShrink: 1},
 }));

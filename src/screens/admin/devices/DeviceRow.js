@@ -26,7 +26,7 @@ export function DeviceRow({device, onPress}) {
       leading={<IconChip icon={icon} tone={tone} />}
       title={label ?? t('devices.newTablet')}
       subtitle={joinDetails([site.name, appVersion && `v${appVersion}`])}
-      trailing={<Pill label={t(`devices.states.${state}`)} tone={tone} />}
+      pill={<Pill label={t(`devices.states.${state}`)} tone={tone} />}
       hasChevron={false}
       onPress={onPress}>
       <AppText variant="caption" color="secondaryText">

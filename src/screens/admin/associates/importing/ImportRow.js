@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '@components/cards/ListRow';
 import {AppText} from '@components/display/AppText';
-import {Pill} from '@components/display/Pill';
+import {joinDetails} from '@utils/joinDetails';
 
 function describeRefusal(t, {cause, field, ...values}) {
   return t(`importing.causes.${cause}`, {
@@ -34,8 +34,10 @@ export function ImportRow({row}) {
   return (
     <ListRow
       title={displayName ?? t('importing.preview.noName')}
-      subtitle={badgeId && t('common.badgeNumber', {badgeId})}
-      trailing={<Pill label={t('importing.preview.row', {rowNumber})} />}>
+      subtitle={joinDetails([
+        t('importing.preview.row', {rowNumber}),
+        badgeId && t('common.badgeNumber', {badgeId}),
+      ])}>
       {details.map(detail => (
         <AppText
           key={detail}

@@ -39,6 +39,7 @@ export function OutcomeTabs({result, value, onChange}) {
             <AppText
               variant="label"
               color="secondaryText"
+              maxFontSizeMultiplier={1.1}
               numberOfLines={1}
               adjustsFontSizeToFit>
               {label}
