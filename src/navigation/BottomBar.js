@@ -18,7 +18,16 @@ export function BottomBar({state, navigation, insets}) {
     ? currentName
     : ROUTES.more;
   return (
-    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        {
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}>
       {PHONE_TAB_ROUTES.map(name => {
         const isSelected = name === selectedName;
         return (

@@ -29,4 +29,12 @@ export function DateTimePicker({label, mode, initialValue, onSelect}) {
   );
 }
 
-const useStyles = createStyleHook(() => ({picker: {alignItems: 'center'}}));
+const useStyles = createStyleHook(() => ({
+  // On a phone in landscape, the picker is cropped so that Done stays visible.
+  picker: {
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+}));
