@@ -89,7 +89,7 @@ export const LIGHT_THEME = {
     info: '#0062AD',
     infoTint: '#E3F0FB',
     neutral: '#5E5E5E',
-    neutralTint: '#F1F2F3',
+    neutralTint: '#E9EAEF',
   },
 };
 

@@ -2,6 +2,8 @@ import {ScrollView} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
 import {EmptyState} from '@components/feedback/EmptyState';
+import {SPACING} from '@constants/theme';
+import {createStyleHook} from '@providers/ThemeProvider';
 import {Sheet} from './Sheet';
 
 /** `message` names the consequence. */
@@ -16,6 +18,7 @@ export function ConfirmSheet({
   onAnswer,
 }) {
   const {t} = useTranslation();
+  const styles = useStyles();
   return (
     <Sheet
       onClose={() => onAnswer(false)}
@@ -33,9 +36,14 @@ export function ConfirmSheet({
           />
         </>
       }>
-      <ScrollView>
+      <ScrollView style={styles.content}>
         <EmptyState icon={icon} tone={tone} title={title} message={message} />
       </ScrollView>
     </Sheet>
   );
 }
+
+const useStyles = createStyleHook(() => ({
+  // Sheet and EmptyState both have padding.
+  content: {marginHorizontal: -SPACING.xl, marginVertical: -SPACING.sm},
+}));

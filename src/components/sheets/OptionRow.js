@@ -7,7 +7,12 @@ export function OptionRow({isSelected, ...rowProps}) {
       role="radio"
       aria-checked={isSelected}
       hasChevron={false}
-      trailing={isSelected && <Icon name="check" color="primaryText" />}
+      trailing={
+        <Icon
+          name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+          color={isSelected ? 'primaryText' : 'controlBorder'}
+        />
+      }
       {...rowProps}
     />
   );
