@@ -4,7 +4,8 @@ import {Button} from '@components/buttons/Button';
 import {getErrorMessage} from '@utils/getErrorMessage';
 import {EmptyState} from './EmptyState';
 
-export function ErrorState({error, onRetry, children}) {
+/** `title` names what failed, unless `error` is a connection error. */
+export function ErrorState({error, title, onRetry, children}) {
   const {t} = useTranslation();
   const props = isConnectionError(error)
     ? {
@@ -16,7 +17,7 @@ export function ErrorState({error, onRetry, children}) {
     : {
         icon: 'alert-circle-outline',
         tone: 'danger',
-        title: t('common.loadFailed'),
+        title: title ?? t('common.loadFailed'),
         message: getErrorMessage(t, error),
       };
   return (

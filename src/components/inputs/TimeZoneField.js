@@ -7,7 +7,12 @@ export function getTimeZoneLabel(zone) {
   return zone.split('/').pop().replaceAll('_', ' ');
 }
 
-function buildOptions(currentZone) {
+function getRegionLabel(t, zone) {
+  const [region] = zone.split('/');
+  return t(`timeZoneRegions.${region}`, {defaultValue: region});
+}
+
+function buildOptions(t, currentZone) {
   const countryZones = moment.tz
     .countries()
     .flatMap(country => moment.tz.zonesForCountry(country));
@@ -15,7 +20,7 @@ function buildOptions(currentZone) {
     zone => ({
       value: zone,
       label: getTimeZoneLabel(zone),
-      description: zone.split('/')[0],
+      description: getRegionLabel(t, zone),
     }),
   );
 }
@@ -23,8 +28,8 @@ function buildOptions(currentZone) {
 export function TimeZoneField(fieldProps) {
   const {t} = useTranslation();
   const options = useMemo(
-    () => buildOptions(fieldProps.value),
-    [fieldProps.value],
+    () => buildOptions(t, fieldProps.value),
+    [t, fieldProps.value],
   );
   return (
     <SelectField

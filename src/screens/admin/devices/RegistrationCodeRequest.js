@@ -28,6 +28,7 @@ export function RegistrationCodeRequest({onCreate}) {
     return (
       <ErrorState
         error={mutation.error}
+        title={t('devices.code.failedTitle')}
         onRetry={() => (onlySiteId ? createCode(onlySiteId) : mutation.reset())}
       />
     );
