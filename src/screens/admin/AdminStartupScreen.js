@@ -2,7 +2,9 @@ import {ActivityIndicator, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {Button} from '@components/buttons/Button';
+import {Logo} from '@components/display/Logo';
 import {ErrorState} from '@components/feedback/ErrorState';
+import {SPACING} from '@constants/theme';
 import {createStyleHook, useTheme} from '@providers/ThemeProvider';
 import {signOut} from '@store/sessionSlice';
 
@@ -23,12 +25,14 @@ export function AdminStartupScreen({query}) {
           />
         </ErrorState>
       ) : (
-        <ActivityIndicator
-          size="large"
-          color={colors.primaryText}
-          accessible
-          accessibilityLabel={t('common.loading')}
-        />
+        <View style={styles.progress}>
+          <Logo />
+          <ActivityIndicator
+            color={colors.primaryText}
+            accessible
+            accessibilityLabel={t('common.loading')}
+          />
+        </View>
       )}
     </View>
   );
@@ -40,4 +44,5 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'center',
     backgroundColor: colors.background,
   },
+  progress: {alignItems: 'center', gap: SPACING.xl},
 }));
