@@ -21,6 +21,33 @@ test('inactive', async ({app, t, organization, captureScreen}) => {
   await captureScreen('associate-revoke-qr');
 });
 
+test('long name', async ({app, t, organization, captureScreen}) => {
+  const displayName = 'María Guadalupe Fernández de la Cruz-Villaseñor';
+  await organization.createAssociate({
+    displayName,
+    badgeId: '00421700421700421700',
+  });
+  await app.signIn(organization);
+  await app.openTab('Associates');
+  await app.getText(displayName).waitFor();
+  await app.getByRole('tab', t('statuses.off')).click();
+  await captureScreen('associates-long-name');
+  await app.getText(displayName).click();
+  await app.getButton(t('associates.deletion.action')).click();
+  await captureScreen('associate-delete');
+});
+
+test('offline', async ({app, t, demo, captureScreen}) => {
+  await app.signIn(demo);
+  await app.openTab('Associates');
+  await app.getText('Amal Haddad').waitFor();
+  await app.getByRole('tab', t('statuses.inactive')).click();
+  await app.setOffline(true);
+  await app.getByRole('tab', t('statuses.break')).click();
+  await app.getButton(t('common.retry')).waitFor();
+  await captureScreen('associates-offline');
+});
+
 test('empty', async ({app, t, organization, captureScreen}) => {
   await app.signIn(organization);
   await app.openTab('Associates');

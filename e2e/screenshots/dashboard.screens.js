@@ -42,7 +42,7 @@ test('new organization', async ({
   await captureScreen('today-stale');
 });
 
-test('more to attend to than fits', async ({
+test('truncated attention list', async ({
   app,
   page,
   t,

@@ -20,6 +20,9 @@ test('list and detail', async ({app, t, organization, captureScreen}) => {
   await app.getText(t('devices.name')).click();
   await captureScreen('device-rename');
   await app.getButton(t('common.close')).click();
+  await app.getText(t('devices.site')).click();
+  await captureScreen('device-site');
+  await app.getButton(t('common.close')).click();
   await app.getButton(t('devices.retirement.action')).click();
   await captureScreen('device-retire');
   await app.getButton(t('devices.retirement.confirm')).click();
@@ -72,6 +75,9 @@ test('registration', async ({app, t, organization, captureScreen}) => {
   await app.getButton(t('devices.thisDevice.action')).click();
   await captureScreen('registration-this-device');
   await app.getButton(t('common.cancel')).click();
+  await app.getButton(t('devices.cancellation.action')).click();
+  await captureScreen('registration-cancel');
+  await app.getButton(t('devices.cancellation.keep')).click();
 
   const [{unusedCode}] = (await organization.api.get('/devices')).items;
   await createApiClient().post('/devices/register', {
@@ -101,8 +107,17 @@ test('sites', async ({app, t, organization, captureScreen}) => {
   await app.getText('North dock').waitFor();
   await captureScreen('sites');
   await app
+    .getButton(t('devices.sites.renameNamed', {name: 'Main site'}))
+    .click();
+  await app.getInput(t('devices.name')).fill('North dock');
+  await app.getButton(t('common.save')).click();
+  await app.getText(t('errors.site_name_in_use')).waitFor();
+  await captureScreen('site-rename');
+  await app.getButton(t('common.close')).click();
+  await app
     .getButton(t('devices.sites.deleteNamed', {name: 'Main site'}))
     .click();
+  await captureScreen('site-delete');
   await app.getButton(t('common.delete')).click();
   await app.getText(t('errors.site_in_use')).waitFor();
   await captureScreen('site-in-use');

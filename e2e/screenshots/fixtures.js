@@ -63,7 +63,8 @@ async function scaleFonts(page, fontScale) {
     // addStyleTag refuses an empty string, which a page without Poppins would give.
     return `${rules.join('\n')}\n`;
   }, fontScale);
-  const styleElement = await page.addStyleTag({content});
+  // addStyleTag rejects the empty content of a screen without text.
+  const styleElement = await page.addStyleTag({content: content || ' '});
   await waitForLayout(page);
   return styleElement;
 }

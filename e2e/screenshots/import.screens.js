@@ -20,6 +20,8 @@ test('preview and result', async ({app, t, organization, captureScreen}) => {
   await captureScreen('import-refused');
   await app.getByRole('tab', `${t('importing.outcomes.updated')}: 1`).click();
   await captureScreen('import-updated');
+  await app.getByRole('tab', `${t('importing.outcomes.unchanged')}: 0`).click();
+  await captureScreen('import-no-rows');
   await app.getButton(t('importing.preview.submit', {count: 4})).click();
   await app.getText(t('importing.result.title')).waitFor();
   await captureScreen('import-complete');

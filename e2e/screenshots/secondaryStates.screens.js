@@ -53,6 +53,46 @@ for (const [state, interceptRequests] of STATES) {
     await waitForState(app, state);
     await captureScreen(`sites-${state}`);
   });
+
+  test(`device ${state}`, async ({app, page, organization, captureScreen}) => {
+    const {deviceId} = await organization.registerDevice('Loading dock');
+    await interceptRequests(page, `/devices/${deviceId}`);
+    await app.signIn(organization);
+    await app.openTab('Devices');
+    await app.getText('Loading dock').click();
+    await waitForState(app, state);
+    await captureScreen(`device-${state}`);
+  });
+
+  test(`registration ${state}`, async ({
+    app,
+    page,
+    t,
+    organization,
+    captureScreen,
+  }) => {
+    await interceptRequests(page, '/registration-codes');
+    await app.signIn(organization);
+    await app.getButton(t('dashboard.setup.hasDevice.action')).click();
+    await waitForState(app, state);
+    await captureScreen(`registration-${state}`);
+  });
+
+  test(`late associates ${state}`, async ({
+    app,
+    page,
+    t,
+    demo,
+    captureScreen,
+  }) => {
+    await interceptRequests(page, '/dashboard/late-shifts');
+    await app.signIn(demo);
+    await page
+      .getByRole('button', {name: `${t('dashboard.counts.lateCount')}: `})
+      .click();
+    await waitForState(app, state);
+    await captureScreen(`today-late-${state}`);
+  });
 }
 
 test('More', async ({app, page, demo, captureScreen}) => {
@@ -119,4 +159,25 @@ test('pickers', async ({app, page, t, demo, captureScreen}) => {
   await page.getByRole('button', {name: t('jobs.none')}).click();
   await page.getByRole('radio', {name: 'Packing'}).waitFor();
   await captureScreen('job-picker');
+});
+
+test('picker with a long value', async ({
+  app,
+  page,
+  t,
+  organization,
+  captureScreen,
+}) => {
+  const displayName = 'María Guadalupe Fernández de la Cruz-Villaseñor';
+  await organization.createAssociate({displayName});
+  await organization.createAssociate({badgeId: '1001'});
+  await app.signIn(organization);
+  await app.openTab('Schedules');
+  await app.getButton(t('schedules.add')).first().click();
+  await page.getByRole('button', {name: t('common.select')}).click();
+  const option = page.getByRole('radio', {name: displayName});
+  await option.waitFor();
+  await captureScreen('associate-picker-long-name');
+  await option.click();
+  await captureScreen('picker-long-value');
 });

@@ -1,7 +1,7 @@
 import {createAdmin, openSetting} from '../support/settings';
 import {failRequests, stallRequests, test} from './fixtures';
 
-test('hub and preferences', async ({app, t, demo, captureScreen}) => {
+test('overview and preferences', async ({app, t, demo, captureScreen}) => {
   await app.signIn(demo);
   await app.openTab('Settings');
   await app.getText(demo.email).nth(1).waitFor();
@@ -9,25 +9,32 @@ test('hub and preferences', async ({app, t, demo, captureScreen}) => {
   await openSetting(app, t('settings.preferences.language'));
   await captureScreen('settings-language');
   await app.getButton(t('common.close')).click();
+  await openSetting(app, t('settings.preferences.themeMode'));
+  await captureScreen('settings-theme');
+  await app.getButton(t('common.close')).click();
   await openSetting(app, t('common.signOut'));
   await captureScreen('settings-sign-out');
 });
 
-test('hub offline', async ({app, t, demo, captureScreen}) => {
+test('overview offline', async ({app, t, demo, captureScreen}) => {
   await app.signIn(demo);
   await openSetting(app, t('settings.organization.title'));
   await app.setOffline(true);
   await app.getButton(t('common.save')).click();
-  await app.getText(t('errors.no_connection')).waitFor();
+  await app
+    .getText(t('common.notSaved', {message: t('errors.no_connection')}))
+    .waitFor();
   await captureScreen('settings-save-failed');
   await app.getButton(t('common.back')).click();
   await captureScreen('settings-offline');
 });
 
-test('organization', async ({app, t, demo, captureScreen}) => {
+test('organization', async ({app, page, t, demo, captureScreen}) => {
   await app.signIn(demo);
   await openSetting(app, t('settings.organization.title'));
-  await app.pickOption(t('common.timeZone'), 'Abidjan');
+  await page.getByRole('button', {name: `${t('common.timeZone')}: `}).click();
+  await captureScreen('settings-time-zone');
+  await page.getByRole('radio', {name: 'Abidjan'}).click();
   await captureScreen('settings-organization');
 });
 
