@@ -12,7 +12,7 @@ test('lists the imported associates', async ({app}) => {
 
   await expect(app.getText('Import complete')).toBeHidden();
   await expect(app.getText('Muñoz, José')).toBeVisible();
-  await expect(app.getText('Row 2 · Badge 004217')).toBeVisible();
+  await expect(app.getText('Badge 004217')).toBeVisible();
 });
 
 test('previews a change without saving it', async ({app, organization}) => {
