@@ -18,6 +18,13 @@ module.exports = {
       files: ['*.config.js', 'dev/**', 'e2e/**', 'scripts/**', 'test/**'],
       env: {node: true},
     },
+    {
+      files: ['src/**'],
+      // A phone refuses a string outside Text, which the browser preview accepts.
+      rules: {
+        'react-native/no-raw-text': ['error', {skip: ['AppText']}],
+      },
+    },
     {files: ['dev/**', 'e2e/**'], env: {browser: true}},
     {files: ['test/**'], env: {jest: true}},
   ],
