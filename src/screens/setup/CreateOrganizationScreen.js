@@ -14,7 +14,7 @@ import {buildFieldSchema} from '@utils/fieldSchemas';
 import {SetupLayout} from './SetupLayout';
 
 export function CreateOrganizationScreen({navigation}) {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const dispatch = useDispatch();
   const {locale} = useAdapters();
   const emailRef = useRef(null);
@@ -32,7 +32,8 @@ export function CreateOrganizationScreen({navigation}) {
       password: buildFieldSchema(t, 'SignupRequest.password'),
     }),
     fieldsByErrorCode: {email_in_use: 'email'},
-    onSubmit: values => dispatch(signUp(values)),
+    onSubmit: values =>
+      dispatch(signUp({...values, defaultLanguage: i18n.language})),
   });
   useDiscardGuard(form.dirty && !form.isSubmitting);
 
