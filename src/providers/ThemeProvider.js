@@ -22,14 +22,21 @@ export function createStyleHook(buildStyles) {
   };
 }
 
-export function ThemeProvider({children}) {
+/** @param {{themeMode: 'system' | 'light' | 'dark'}} props */
+export function ThemeModeProvider({themeMode, children}) {
   const systemMode = useColorScheme();
-  const {themeMode} = useSelector(selectPreferences);
   const isDark = (themeMode === 'system' ? systemMode : themeMode) === 'dark';
   return (
     <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       {children}
     </ThemeContext>
+  );
+}
+
+export function ThemeProvider({children}) {
+  const {themeMode} = useSelector(selectPreferences);
+  return (
+    <ThemeModeProvider themeMode={themeMode}>{children}</ThemeModeProvider>
   );
 }

@@ -1,4 +1,5 @@
 import {Component} from 'react';
+import {ThemeModeProvider} from '@providers/ThemeProvider';
 import {CrashNotice} from './CrashNotice';
 
 export class ErrorBoundary extends Component {
@@ -12,7 +13,10 @@ export class ErrorBoundary extends Component {
 
   render() {
     return this.state.hasError ? (
-      <CrashNotice onRestart={this.restartApp} />
+      // The store, which holds the preferred theme, is inside this boundary.
+      <ThemeModeProvider themeMode="system">
+        <CrashNotice onRestart={this.restartApp} />
+      </ThemeModeProvider>
     ) : (
       this.props.children
     );
