@@ -18,6 +18,7 @@ export const SIZES = {
   sidebar: 232,
   form: 640,
   content: 1100,
+  shortBreakpoint: 500,
   wideBreakpoint: 768,
 };
 

@@ -9,6 +9,7 @@ export function useLayout() {
     height,
     fontScale,
     isWide,
+    isShort: height < SIZES.shortBreakpoint,
     isLandscape: width > height,
     gutter: isWide ? SPACING.xxl : SPACING.lg,
   };

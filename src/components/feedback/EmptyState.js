@@ -2,14 +2,16 @@ import {View} from 'react-native';
 import {AppText} from '@components/display/AppText';
 import {IconChip} from '@components/display/IconChip';
 import {SPACING} from '@constants/theme';
+import {useLayout} from '@hooks/useLayout';
 import {createStyleHook} from '@providers/ThemeProvider';
 
 /** The children are the next actions. */
 export function EmptyState({icon, tone, title, message, children}) {
   const styles = useStyles();
+  const {isShort} = useLayout();
   return (
     <View style={styles.container}>
-      <IconChip icon={icon} tone={tone} size={72} />
+      {!isShort && <IconChip icon={icon} tone={tone} size={72} />}
       <View style={styles.text}>
         <AppText variant="title" role="heading" isCentered>
           {title}
