@@ -9,6 +9,7 @@ import {ROUTES} from '@constants/routes';
 import {SPACING} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
 import {createStyleHook} from '@providers/ThemeProvider';
+import {joinDetails} from '@utils/joinDetails';
 import {formatPunchSource, listReasons} from './punchText';
 import {PunchTypePill} from './PunchTypePill';
 
@@ -20,13 +21,13 @@ function buildNote(t, punch) {
   const labels = reasons.map(({code}) => t(`punches.reasons.${code}.label`));
   if (punch.needsReview) {
     const icon = punch.rejectReason ? 'alert-circle-outline' : 'flag-outline';
-    return {icon, tone: reasons[0].tone, text: labels.join(' · ')};
+    return {icon, tone: reasons[0].tone, text: joinDetails(labels)};
   }
   if (punch.correctedFromId) {
-    const text = [t('punches.corrected'), ...labels].join(' · ');
+    const text = joinDetails([t('punches.corrected'), ...labels]);
     return {icon: 'pencil-outline', tone: 'info', text};
   }
-  const text = [t('punches.reviewed'), ...labels].join(' · ');
+  const text = joinDetails([t('punches.reviewed'), ...labels]);
   return reasons.length > 0 ? {icon: 'check', tone: 'neutral', text} : null;
 }
 

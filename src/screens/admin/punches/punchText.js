@@ -1,4 +1,4 @@
-const MINUTE_MS = 60_000;
+import moment from 'moment-timezone';
 
 // The most important reason comes first.
 const REASONS = [
@@ -37,12 +37,11 @@ export function formatPunch(t, formatters, {type, punchTime}) {
 /** Returns the values that the summaries and explanations of reasons interpolate. */
 export function buildReasonValues(t, formatters, punch, previousPunchTime) {
   const flaggedAnswer = punch.answers.find(answer => answer.flagged);
-  const breakMs = Date.parse(punch.punchTime) - Date.parse(previousPunchTime);
   return {
     type: t(`punches.types.${punch.type}`),
     time: formatters.formatDateTime(punch.punchTime),
     deviceTime: formatters.formatDateTime(punch.deviceTime),
-    breakMinutes: Math.floor(breakMs / MINUTE_MS),
+    breakMinutes: moment(punch.punchTime).diff(previousPunchTime, 'minutes'),
     minBreakMinutes: punch.minBreakMinutes,
     question: flaggedAnswer?.questionText,
     answer: formatAnswer(t, flaggedAnswer?.answer),

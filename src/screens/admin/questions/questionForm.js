@@ -56,8 +56,9 @@ export function buildQuestion(values) {
 }
 
 export function buildValidationSchema(t) {
-  const hasEnough = options => listTexts(options).length >= MIN_OPTION_COUNT;
-  const isUnique = options =>
+  const hasEnoughOptions = options =>
+    listTexts(options).length >= MIN_OPTION_COUNT;
+  const hasUniqueOptions = options =>
     new Set(listTexts(options)).size === listTexts(options).length;
   return yup.object({
     text: buildFieldSchema(t, 'QuestionCreate.text'),
@@ -66,8 +67,12 @@ export function buildValidationSchema(t) {
       is: 'choice',
       then: schema =>
         schema
-          .test('count', t('questions.editor.tooFewOptions'), hasEnough)
-          .test('unique', t('questions.editor.duplicateOptions'), isUnique),
+          .test('count', t('questions.editor.tooFewOptions'), hasEnoughOptions)
+          .test(
+            'unique',
+            t('questions.editor.duplicateOptions'),
+            hasUniqueOptions,
+          ),
     }),
   });
 }

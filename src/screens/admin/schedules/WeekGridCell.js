@@ -12,8 +12,8 @@ import {isOvernight} from './calendar';
 /** Shortens "8:00 AM – 4:30 PM" to "8a–4:30p"; 24-hour times lose only the spaces. */
 function abbreviateTimes(text) {
   return text
-    .replace(/(?::00)? ([AP])M/g, '$1')
-    .replace(/ /g, '')
+    .replace(/(?::00)?\s([AP])M/g, '$1')
+    .replace(/\s/g, '')
     .toLowerCase();
 }
 

@@ -5,6 +5,7 @@ import {AppText} from '@components/display/AppText';
 import {SPACING} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
 import {createStyleHook} from '@providers/ThemeProvider';
+import {joinDetails} from '@utils/joinDetails';
 import {sumShiftHours} from './calendar';
 import {useNameColumnWidth} from './useNameColumnWidth';
 import {WeekGridCell} from './WeekGridCell';
@@ -32,7 +33,7 @@ export const WeekGridRow = memo(function WeekGridRow({
           {associate.displayName}
         </AppText>
         <AppText variant="caption" color="secondaryText">
-          {associate.active ? hours : `${t('statuses.inactive')} · ${hours}`}
+          {joinDetails([!associate.active && t('statuses.inactive'), hours])}
         </AppText>
       </View>
       <View style={[styles.horizontal, width > 0 && styles.cells]}>

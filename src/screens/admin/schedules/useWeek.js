@@ -4,13 +4,13 @@ import {useCurrentTime} from '@hooks/useCurrentTime';
 import {useFormatters} from '@hooks/useFormatters';
 import {listWeekDates} from './calendar';
 
-const MINUTE_MS = 60_000;
+const CLOCK_INTERVAL_MS = 60_000;
 
 /** Returns the organization's workweek that contains `date`, or today without it. */
 export function useWeek(date) {
   const {getLocalDate, formatDateRange} = useFormatters();
   const {workweekStartDay} = useSettings().data;
-  const today = getLocalDate(useCurrentTime(MINUTE_MS));
+  const today = getLocalDate(useCurrentTime(CLOCK_INTERVAL_MS));
   return useMemo(() => {
     const selectedDate = date ?? today;
     const dates = listWeekDates(selectedDate, workweekStartDay);
