@@ -1,14 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {useReviewPunch} from '@api/punches';
-import {Button} from '@components/buttons/Button';
-import {Row} from '@components/layout/Row';
 import {useErrorToast} from '@hooks/useErrorToast';
-import {createStyleHook} from '@providers/ThemeProvider';
 import {useToast} from '@providers/ToastProvider';
+import {ButtonRow} from './ButtonRow';
 
 export function PunchActions({punch, onCorrect}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
   const reviewPunch = useReviewPunch();
@@ -21,25 +18,19 @@ export function PunchActions({punch, onCorrect}) {
   }
 
   return (
-    <Row>
-      <Button
-        variant={punch.needsReview ? 'secondary' : 'primary'}
-        label={t(`punches.detail.${punch.voided ? 'restore' : 'correct'}`)}
-        style={styles.button}
-        onPress={onCorrect}
-      />
-      {punch.needsReview && (
-        <Button
-          label={t('punches.review.action')}
-          isLoading={reviewPunch.isPending}
-          style={styles.button}
-          onPress={markReviewed}
-        />
-      )}
-    </Row>
+    <ButtonRow
+      buttons={[
+        {
+          variant: punch.needsReview ? 'secondary' : 'primary',
+          label: t(`punches.detail.${punch.voided ? 'restore' : 'correct'}`),
+          onPress: onCorrect,
+        },
+        punch.needsReview && {
+          label: t('punches.review.action'),
+          isLoading: reviewPunch.isPending,
+          onPress: markReviewed,
+        },
+      ]}
+    />
   );
 }
-
-const useStyles = createStyleHook(() => ({
-  button: {flexGrow: 1, flexShrink: 1},
-}));

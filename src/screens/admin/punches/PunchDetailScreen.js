@@ -6,8 +6,8 @@ import {HeaderAction} from '@components/buttons/HeaderAction';
 import {QueryContent} from '@components/feedback/QueryContent';
 import {Screen} from '@components/layout/Screen';
 import {ScrollContent} from '@components/layout/ScrollContent';
+import {TwoColumns} from '@components/layout/TwoColumns';
 import {ROUTES} from '@constants/routes';
-import {SIZES} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
 import {useOpenTab} from '@hooks/useOpenTab';
 import {PunchActions} from './PunchActions';
@@ -18,6 +18,7 @@ import {PunchHistoryCard} from './PunchHistoryCard';
 import {PunchPhotoCard} from './PunchPhotoCard';
 import {PunchReasons} from './PunchReasons';
 import {PunchSummaryCard} from './PunchSummaryCard';
+import {useDetailLayout} from './useDetailLayout';
 
 // The rejections that adding an earlier punch can resolve.
 const REPLAY_REJECT_REASONS = ['duplicate_punch', 'invalid_transition'];
@@ -26,6 +27,7 @@ const REPLAY_REJECT_REASONS = ['duplicate_punch', 'invalid_transition'];
 export function PunchDetailScreen({navigation, route}) {
   const {t} = useTranslation();
   const {getLocalDate} = useFormatters();
+  const {hasColumns, maxWidth} = useDetailLayout();
   const openTab = useOpenTab();
   const query = usePunch(route.params.punchId);
   const punch = query.data;
@@ -43,7 +45,7 @@ export function PunchDetailScreen({navigation, route}) {
       ...params,
     });
 
-  const renderContent = () => (
+  const renderOverview = () => (
     <>
       <PunchSummaryCard punch={punch}>
         <PunchReasons punch={punch} />
@@ -65,6 +67,11 @@ export function PunchDetailScreen({navigation, route}) {
       {Boolean(punch.reason) && <PunchHistoryCard versions={punch.versions} />}
       {punch.answers.length > 0 && <PunchAnswersCard answers={punch.answers} />}
       {punch.hasPhoto && <PunchPhotoCard punch={punch} />}
+    </>
+  );
+
+  const renderDetails = () => (
+    <>
       <PunchFactsCard punch={punch} />
       {!punch.voided && (
         <Button
@@ -83,7 +90,7 @@ export function PunchDetailScreen({navigation, route}) {
       subtitle={
         punch && t('common.badgeNumber', {badgeId: punch.associate.badgeId})
       }
-      maxWidth={SIZES.form}
+      maxWidth={maxWidth}
       actions={
         punch && (
           <HeaderAction
@@ -101,8 +108,16 @@ export function PunchDetailScreen({navigation, route}) {
       footer={
         punch && <PunchActions punch={punch} onCorrect={() => openEditor()} />
       }>
-      <ScrollContent key={punch?.id} query={query} maxWidth={SIZES.form}>
-        <QueryContent query={query}>{renderContent}</QueryContent>
+      <ScrollContent key={punch?.id} query={query} maxWidth={maxWidth}>
+        <QueryContent query={query}>
+          {() => (
+            <TwoColumns
+              isSideBySide={hasColumns}
+              left={renderOverview()}
+              right={renderDetails()}
+            />
+          )}
+        </QueryContent>
       </ScrollContent>
     </Screen>
   );

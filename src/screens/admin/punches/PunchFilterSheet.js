@@ -1,19 +1,17 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
-import {Row} from '@components/layout/Row';
 import {AssociatePicker} from '@components/sheets/AssociatePicker';
 import {DateTimePicker} from '@components/sheets/DateTimePicker';
 import {Sheet} from '@components/sheets/Sheet';
 import {useFormatters} from '@hooks/useFormatters';
-import {createStyleHook} from '@providers/ThemeProvider';
+import {ButtonRow} from './ButtonRow';
 import {PunchFilterFields} from './PunchFilterFields';
 import {DEFAULT_PARAMS, setRangeBound} from './punchFilters';
 
 /** The pickers are pages of this sheet, because iOS presents one modal at a time. */
 export function PunchFilterSheet({initialParams, onApply, onClose}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const {getLocalDate} = useFormatters();
   const [params, setParams] = useState(initialParams);
   const [pageName, setPageName] = useState(null);
@@ -60,19 +58,16 @@ export function PunchFilterSheet({initialParams, onApply, onClose}) {
       onPress={() => setPageName(null)}
     />
   ) : (
-    <Row>
-      <Button
-        variant="secondary"
-        label={t('common.clear')}
-        style={styles.button}
-        onPress={() => onApply(DEFAULT_PARAMS)}
-      />
-      <Button
-        label={t('punches.filters.apply')}
-        style={styles.button}
-        onPress={() => onApply(params)}
-      />
-    </Row>
+    <ButtonRow
+      buttons={[
+        {
+          variant: 'secondary',
+          label: t('common.clear'),
+          onPress: () => onApply(DEFAULT_PARAMS),
+        },
+        {label: t('punches.filters.apply'), onPress: () => onApply(params)},
+      ]}
+    />
   );
 
   return (
@@ -85,5 +80,3 @@ export function PunchFilterSheet({initialParams, onApply, onClose}) {
     </Sheet>
   );
 }
-
-const useStyles = createStyleHook(() => ({button: {flex: 1}}));

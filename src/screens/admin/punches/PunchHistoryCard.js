@@ -4,7 +4,6 @@ import {ListRow} from '@components/cards/ListRow';
 import {AppText} from '@components/display/AppText';
 import {IconChip} from '@components/display/IconChip';
 import {useFormatters} from '@hooks/useFormatters';
-import {joinDetails} from '@utils/joinDetails';
 import {formatPunch} from './punchText';
 
 const EVENT_ICONS = {
@@ -32,7 +31,6 @@ export function PunchHistoryCard({versions}) {
 
   function renderVersion(version, index) {
     const event = getEvent(version, versions[index - 1]);
-    const values = [formatPunch(t, formatters, version), version.job?.name];
     return (
       <ListRow
         key={version.id}
@@ -42,7 +40,8 @@ export function PunchHistoryCard({versions}) {
             tone={version.superseded ? 'neutral' : 'info'}
           />
         }
-        title={joinDetails(values)}
+        title={formatPunch(t, formatters, version)}
+        subtitle={version.job?.name}
         hasDivider>
         {Boolean(version.reason) && <AppText>“{version.reason}”</AppText>}
         <AppText variant="caption" color="secondaryText">

@@ -1,17 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {useNavigation} from '@react-navigation/native';
 import {ListRow} from '@components/cards/ListRow';
-import {AppText} from '@components/display/AppText';
 import {Avatar} from '@components/display/Avatar';
-import {Icon} from '@components/display/Icon';
-import {Row} from '@components/layout/Row';
 import {ROUTES} from '@constants/routes';
-import {SPACING} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
-import {createStyleHook} from '@providers/ThemeProvider';
 import {joinDetails} from '@utils/joinDetails';
 import {formatPunchSource, listReasons} from './punchText';
 import {PunchTypePill} from './PunchTypePill';
+import {RowNote} from './RowNote';
 
 function buildNote(t, punch) {
   if (punch.voided) {
@@ -34,7 +30,6 @@ function buildNote(t, punch) {
 /** @param {{punch: import('@api/punches').Punch, hasDate?: boolean}} props */
 export function PunchRow({punch, hasDate, ...rowProps}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const {formatTime, formatDateTime} = useFormatters();
   const time = (hasDate ? formatDateTime : formatTime)(punch.punchTime);
@@ -50,16 +45,7 @@ export function PunchRow({punch, hasDate, ...rowProps}) {
         navigation.navigate(ROUTES.punchDetail, {punchId: punch.id})
       }
       {...rowProps}>
-      {note && (
-        <Row gap={SPACING.xs}>
-          <Icon name={note.icon} size={16} color={note.tone} />
-          <AppText variant="label" color={note.tone} style={styles.note}>
-            {note.text}
-          </AppText>
-        </Row>
-      )}
+      {note && <RowNote {...note} />}
     </ListRow>
   );
 }
-
-const useStyles = createStyleHook(() => ({note: {flex: 1}}));

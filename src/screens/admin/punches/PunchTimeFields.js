@@ -2,35 +2,38 @@ import {useTranslation} from 'react-i18next';
 import {ChipField} from '@components/inputs/ChipField';
 import {DateTimeField} from '@components/inputs/DateTimeField';
 import {getTimeZoneLabel} from '@components/inputs/TimeZoneField';
-import {Row} from '@components/layout/Row';
+import {TwoColumns} from '@components/layout/TwoColumns';
 import {useFormatters} from '@hooks/useFormatters';
-import {createStyleHook} from '@providers/ThemeProvider';
+import {useLayout} from '@hooks/useLayout';
 import {listInstants} from './punchTimes';
 
 export function PunchTimeFields({form}) {
   const {t} = useTranslation();
-  const styles = useStyles();
+  const {isWide} = useLayout();
   const {timeZone} = useFormatters();
   const isRepeatedTime = listInstants(form.values, timeZone).length > 1;
   return (
     <>
-      <Row style={styles.row}>
-        <DateTimeField
-          mode="date"
-          style={styles.date}
-          hint={t('punches.editor.timeHint', {
-            zone: getTimeZoneLabel(timeZone),
-          })}
-          label={t('punches.editor.date')}
-          {...form.getInputProps('date')}
-        />
-        <DateTimeField
-          mode="time"
-          label={t('punches.editor.time')}
-          style={styles.time}
-          {...form.getInputProps('time')}
-        />
-      </Row>
+      <TwoColumns
+        isSideBySide={isWide}
+        left={
+          <DateTimeField
+            mode="date"
+            label={t('punches.editor.date')}
+            {...form.getInputProps('date')}
+          />
+        }
+        right={
+          <DateTimeField
+            mode="time"
+            label={t('punches.editor.time')}
+            hint={t('punches.editor.timeHint', {
+              zone: getTimeZoneLabel(timeZone),
+            })}
+            {...form.getInputProps('time')}
+          />
+        }
+      />
       {isRepeatedTime && (
         <ChipField
           label={t('punches.editor.repeatedTime')}
@@ -44,9 +47,3 @@ export function PunchTimeFields({form}) {
     </>
   );
 }
-
-const useStyles = createStyleHook(() => ({
-  row: {alignItems: 'flex-start'},
-  date: {flex: 5},
-  time: {flex: 4},
-}));

@@ -7,6 +7,7 @@ import {EmptyState} from '@components/feedback/EmptyState';
 import {TopTabs} from '@components/inputs/TopTabs';
 import {Screen} from '@components/layout/Screen';
 import {ROUTES} from '@constants/routes';
+import {useOpenTab} from '@hooks/useOpenTab';
 import {ActiveFilterChips} from './ActiveFilterChips';
 import {
   buildFilterOptions,
@@ -27,6 +28,7 @@ const EMPTY_ICONS = {
 /** The route parameters are those of DEFAULT_PARAMS. */
 export function PunchesScreen({navigation, route}) {
   const {t} = useTranslation();
+  const openTab = useOpenTab();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const params = {...DEFAULT_PARAMS, ...route.params};
   const punchFilter = buildPunchFilter(params);
@@ -53,8 +55,14 @@ export function PunchesScreen({navigation, route}) {
       icon={EMPTY_ICONS[params.filter]}
       tone={params.filter === 'all' ? 'info' : 'success'}
       title={t(`punches.empty.${params.filter}.title`)}
-      message={t(`punches.empty.${params.filter}.message`)}
-    />
+      message={t(`punches.empty.${params.filter}.message`)}>
+      {params.filter === 'all' && (
+        <Button
+          label={t('punches.empty.all.action')}
+          onPress={() => openTab(ROUTES.devices)}
+        />
+      )}
+    </EmptyState>
   );
 
   return (
