@@ -28,9 +28,7 @@ test('approves a timecard and records who did', async ({
 }) => {
   await approveMayaSantos(app);
 
-  await expect(
-    page.getByText(`Approved by ${organization.email}`),
-  ).toBeVisible();
+  await expect(page.getByText(`By ${organization.email}`)).toBeVisible();
 });
 
 test('reopens an approved timecard', async ({app}) => {

@@ -1,19 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {useApproveTimecard, useReopenTimecard} from '@api/timecards';
-import {Button} from '@components/buttons/Button';
-import {Row} from '@components/layout/Row';
-import {SIZES} from '@constants/theme';
 import {useConfirmedAction} from '@hooks/useConfirmedAction';
 import {useErrorToast} from '@hooks/useErrorToast';
-import {createStyleHook} from '@providers/ThemeProvider';
 import {useToast} from '@providers/ToastProvider';
 import {formatHoursMinutes} from '@utils/durations';
+import {ButtonRow} from '../punches/ButtonRow';
 import {listPeriodWarnings} from './approvalWarnings';
 
 /** @param {{timecard: import('@api/timecards').TimecardDetail}} props */
 export function ApprovalActions({timecard}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const showToast = useToast();
   const showErrorToast = useErrorToast();
   const runConfirmedAction = useConfirmedAction();
@@ -68,29 +64,20 @@ export function ApprovalActions({timecard}) {
   }
 
   return (
-    <Row style={styles.actions}>
-      {timecard.approval && (
-        <Button
-          variant="secondary"
-          label={t(`timecards.reopening.${isChanged ? 'confirm' : 'action'}`)}
-          isLoading={reopenTimecard.isPending}
-          onPress={confirmReopening}
-          style={styles.button}
-        />
-      )}
-      {approvalStatus !== 'approved' && (
-        <Button
-          label={t(`timecards.approval.${isChanged ? 'again' : 'action'}`)}
-          isLoading={approveTimecard.isPending}
-          onPress={requestApproval}
-          style={styles.button}
-        />
-      )}
-    </Row>
+    <ButtonRow
+      buttons={[
+        timecard.approval && {
+          variant: 'secondary',
+          label: t(`timecards.reopening.${isChanged ? 'confirm' : 'action'}`),
+          isLoading: reopenTimecard.isPending,
+          onPress: confirmReopening,
+        },
+        approvalStatus !== 'approved' && {
+          label: t(`timecards.approval.${isChanged ? 'again' : 'action'}`),
+          isLoading: approveTimecard.isPending,
+          onPress: requestApproval,
+        },
+      ]}
+    />
   );
 }
-
-const useStyles = createStyleHook(() => ({
-  actions: {width: '100%', maxWidth: SIZES.form, alignSelf: 'center'},
-  button: {flexGrow: 1, flexShrink: 1},
-}));

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {AppText} from '@components/display/AppText';
 import {Banner} from '@components/feedback/Banner';
 import {useFormatters} from '@hooks/useFormatters';
 import {formatHoursMinutes} from '@utils/durations';
@@ -10,17 +11,27 @@ export function ApprovalBanner({timecard: {approval, approvalStatus}}) {
   if (!approval) {
     return null;
   }
+  const tone = approvalStatus === 'approved' ? 'success' : 'warning';
+  const values = {
+    email: approval.approvedByEmail,
+    time: formatDateTime(approval.approvedAt),
+    regular: formatHoursMinutes(approval.regularSeconds),
+    overtime: formatHoursMinutes(approval.overtimeSeconds),
+    doubleTime: formatHoursMinutes(approval.doubleTimeSeconds),
+  };
   return (
     <Banner
-      tone={approvalStatus === 'approved' ? 'success' : 'warning'}
+      tone={tone}
       variant="caption"
-      message={t(`timecards.approval.${approvalStatus}Banner`, {
-        email: approval.approvedByEmail,
-        time: formatDateTime(approval.approvedAt),
-        regular: formatHoursMinutes(approval.regularSeconds),
-        overtime: formatHoursMinutes(approval.overtimeSeconds),
-        doubleTime: formatHoursMinutes(approval.doubleTimeSeconds),
-      })}
+      message={
+        <>
+          <AppText variant="bodyStrong" color={tone}>
+            {t(`timecards.statuses.${approvalStatus}`)}
+          </AppText>
+          {'\n'}
+          {t(`timecards.approval.${approvalStatus}Banner`, values)}
+        </>
+      }
     />
   );
 }

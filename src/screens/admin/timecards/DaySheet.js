@@ -48,8 +48,10 @@ export function DaySheet({day, associate, canAddPunch, onClose}) {
           />
         )
       }>
-      <PayTotals totals={day} />
       <ScrollView style={styles.rows}>
+        <View style={styles.totals}>
+          <PayTotals totals={day} />
+        </View>
         <DetailRow
           hasDivider
           label={t('timecards.days.schedule')}
@@ -61,7 +63,7 @@ export function DaySheet({day, associate, canAddPunch, onClose}) {
         {day.shifts.map(({punches, unpaidBreakSeconds}) => (
           <View key={punches[0].punchId}>
             {punches.map(punch => (
-              <PunchRow
+              <DayPunchRow
                 key={punch.punchId}
                 punch={punch}
                 date={day.date}
@@ -84,7 +86,7 @@ export function DaySheet({day, associate, canAddPunch, onClose}) {
   );
 }
 
-function PunchRow({punch, date, onPress}) {
+function DayPunchRow({punch, date, onPress}) {
   const {t} = useTranslation();
   const {formatDate, formatTime} = useFormatters();
   const {punchType, punchTime, job, isCorrected} = punch;
@@ -113,4 +115,5 @@ function PunchRow({punch, date, onPress}) {
 
 const useStyles = createStyleHook(() => ({
   rows: {marginHorizontal: -SPACING.lg},
+  totals: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md},
 }));

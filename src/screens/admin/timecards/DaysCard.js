@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
 import {AppText} from '@components/display/AppText';
-import {Pill} from '@components/display/Pill';
 import {useFormatters} from '@hooks/useFormatters';
 import {formatHoursMinutes} from '@utils/durations';
+import {RowNote} from '../punches/RowNote';
 import {DaySheet} from './DaySheet';
 import {formatShiftOnDate, listTimecardDays} from './timecardDays';
 
@@ -63,16 +63,11 @@ function DayRow({day, today, onPress}) {
       hasDivider
       title={formatDate(date)}
       trailing={
-        <>
-          {isCorrected && (
-            <Pill tone="info" label={t('timecards.days.corrected')} />
-          )}
-          <AppText
-            variant="button"
-            color={workedSeconds > 0 ? 'text' : 'secondaryText'}>
-            {workedSeconds > 0 ? formatHoursMinutes(workedSeconds) : '–'}
-          </AppText>
-        </>
+        <AppText
+          variant="button"
+          color={workedSeconds > 0 ? 'text' : 'secondaryText'}>
+          {workedSeconds > 0 ? formatHoursMinutes(workedSeconds) : '–'}
+        </AppText>
       }
       onPress={onPress}>
       {workedTimes.length > 0 && (
@@ -89,6 +84,9 @@ function DayRow({day, today, onPress}) {
           })}
         </AppText>
       ))}
+      {isCorrected && (
+        <RowNote icon="pencil-outline" text={t('timecards.days.corrected')} />
+      )}
     </ListRow>
   );
 }

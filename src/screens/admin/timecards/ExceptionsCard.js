@@ -103,6 +103,10 @@ function ExceptionRow({exception, timecard}) {
 }
 
 const useStyles = createStyleHook(() => ({
-  actions: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg},
+  actions: {
+    alignItems: 'stretch',
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
   action: {flex: 1, paddingHorizontal: SPACING.sm},
 }));

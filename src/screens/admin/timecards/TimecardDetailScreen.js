@@ -8,8 +8,7 @@ import {Screen} from '@components/layout/Screen';
 import {ScrollContent} from '@components/layout/ScrollContent';
 import {TwoColumns} from '@components/layout/TwoColumns';
 import {ROUTES} from '@constants/routes';
-import {SIZES} from '@constants/theme';
-import {useLayout} from '@hooks/useLayout';
+import {useDetailLayout} from '../punches/useDetailLayout';
 import {ApprovalActions} from './ApprovalActions';
 import {ApprovalBanner} from './ApprovalBanner';
 import {DaysCard} from './DaysCard';
@@ -23,14 +22,12 @@ import {useSelectedPeriod} from './useSelectedPeriod';
 /** The route parameters are `associate` ({id, displayName}) and `date`. */
 export function TimecardDetailScreen({navigation, route}) {
   const {t} = useTranslation();
-  const {isWide, isLandscape} = useLayout();
+  const {hasColumns, maxWidth} = useDetailLayout();
   const {associate} = route.params;
   const period = useSelectedPeriod();
   const timecardQuery = useTimecard(associate.id, period.range);
   const query = period.getDisplayedQuery(timecardQuery);
   const timecard = timecardQuery.data;
-  const hasColumns = isWide && isLandscape;
-  const maxWidth = hasColumns ? SIZES.content : SIZES.form;
 
   return (
     <Screen
@@ -70,7 +67,9 @@ function TimecardCards({timecard, hasColumns}) {
       <ApprovalBanner timecard={timecard} />
       <Card>
         <PayTotals totals={timecard} />
-        <DailyBarChart days={timecard.dailyTotals} />
+        {timecard.workedSeconds > 0 && (
+          <DailyBarChart days={timecard.dailyTotals} />
+        )}
       </Card>
       <ExceptionsCard timecard={timecard} />
     </>

@@ -9,6 +9,7 @@ import {SPACING} from '@constants/theme';
 import {useLayout} from '@hooks/useLayout';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {formatHoursMinutes} from '@utils/durations';
+import {joinDetails} from '@utils/joinDetails';
 import {PAY_COLORS} from './PayTotals';
 
 const MIN_TABLE_WIDTH = 1100;
@@ -21,18 +22,17 @@ export function TimecardRow({timecard, onPress}) {
   const styles = useStyles();
   const isTable = useLayout().width >= MIN_TABLE_WIDTH;
   const {displayName, active} = timecard.associate;
-  const breakdown = PAY_NAMES.filter(name => timecard[name] > 0)
-    .map(
+  const breakdown = joinDetails(
+    PAY_NAMES.filter(name => timecard[name] > 0).map(
       name =>
         `${t(`timecards.hours.${name}`)}\u00a0${formatHoursMinutes(timecard[name])}`,
-    )
-    .join(' · ');
+    ),
+  );
 
   return (
     <ListRow
       leading={<Avatar name={displayName} tone={active ? 'info' : 'neutral'} />}
       title={displayName}
-      subtitle={!isTable && breakdown}
       trailing={
         isTable ? (
           <HourColumns timecard={timecard} />
@@ -44,6 +44,11 @@ export function TimecardRow({timecard, onPress}) {
       }
       hasChevron={isTable}
       onPress={onPress}>
+      {!isTable && breakdown !== '' && (
+        <AppText variant="caption" color="secondaryText">
+          {breakdown}
+        </AppText>
+      )}
       <Row isWrapping gap={SPACING.xs} style={styles.pills}>
         <StatusPills timecard={timecard} />
       </Row>
@@ -54,6 +59,7 @@ export function TimecardRow({timecard, onPress}) {
 function StatusPills({timecard}) {
   const {t} = useTranslation();
   const {approvalStatus, exceptions, hasShiftInProgress, associate} = timecard;
+  const context = useLayout().isWide ? undefined : 'short';
   const count = exceptions.length;
   const needsStatus =
     approvalStatus !== 'unapproved' || (count === 0 && !hasShiftInProgress);
@@ -61,7 +67,7 @@ function StatusPills({timecard}) {
     <>
       {needsStatus && (
         <Pill
-          label={t(`timecards.statuses.${approvalStatus}`)}
+          label={t(`timecards.statuses.${approvalStatus}`, {context})}
           tone={APPROVAL_TONES[approvalStatus]}
         />
       )}
@@ -95,5 +101,5 @@ function HourColumns({timecard}) {
 
 const useStyles = createStyleHook(() => ({
   pills: {marginTop: SPACING.xs},
-  column: {minWidth: 88, alignItems: 'flex-end'},
+  column: {minWidth: 88, paddingLeft: SPACING.sm, alignItems: 'flex-end'},
 }));

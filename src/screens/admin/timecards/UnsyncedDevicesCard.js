@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
+import {AppText} from '@components/display/AppText';
 import {IconChip} from '@components/display/IconChip';
 import {useFormatters} from '@hooks/useFormatters';
 import {formatDeviceName} from './approvalWarnings';
@@ -29,9 +30,11 @@ export function UnsyncedDevicesCard({devices}) {
           key={device.id}
           hasDivider
           leading={<IconChip icon="cloud-off-outline" tone="warning" />}
-          title={formatDeviceName(device)}
-          subtitle={describeDevice(device)}
-        />
+          title={formatDeviceName(device)}>
+          <AppText variant="caption" color="secondaryText">
+            {describeDevice(device)}
+          </AppText>
+        </ListRow>
       ))}
     </Card>
   );
