@@ -4,13 +4,11 @@ import {Button} from '@components/buttons/Button';
 import {ListRow} from '@components/cards/ListRow';
 import {AppText} from '@components/display/AppText';
 import {Avatar} from '@components/display/Avatar';
-import {Icon} from '@components/display/Icon';
 import {EmptyState} from '@components/feedback/EmptyState';
 import {PagedList} from '@components/layout/PagedList';
-import {Row} from '@components/layout/Row';
-import {SPACING} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
 import {joinDetails} from '@utils/joinDetails';
+import {RowNote} from '../punches/RowNote';
 import {isOvernight, sumShiftHours} from './calendar';
 
 export function DayList({date, search, header, onOpenEditor}) {
@@ -31,12 +29,7 @@ export function DayList({date, search, header, onOpenEditor}) {
       hasChevron={false}
       onPress={() => onOpenEditor({shift, associate: shift.associate})}>
       {isOvernight(shift) && (
-        <Row gap={SPACING.xs}>
-          <Icon name="weather-night" size={16} color="primaryText" />
-          <AppText variant="label" color="primaryText">
-            {t('schedules.overnight')}
-          </AppText>
-        </Row>
+        <RowNote icon="weather-night" text={t('schedules.overnight')} />
       )}
     </ListRow>
   );

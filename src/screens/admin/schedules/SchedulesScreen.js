@@ -20,7 +20,7 @@ import {WeekSwitcher} from './WeekSwitcher';
 export function SchedulesScreen({navigation, route}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {isWide} = useLayout();
+  const {isWide, isLandscape} = useLayout();
   const week = useWeek(route.params?.date);
   const [searchInput, setSearchInput] = useState('');
   const search = useDebouncedValue(searchInput);
@@ -39,7 +39,7 @@ export function SchedulesScreen({navigation, route}) {
       placeholder={t('common.searchAssociates')}
       value={searchInput}
       onChange={setSearchInput}
-      style={isWide && styles.control}
+      style={isWide && styles.search}
     />
   );
   // The key discards the previous period's rows while the next one loads.
@@ -76,11 +76,11 @@ export function SchedulesScreen({navigation, route}) {
       }
       toolbar={
         <>
-          <Row isWrapping>
+          <Row isWrapping={!isLandscape}>
             <WeekSwitcher
               week={week}
               onSelectDate={selectDate}
-              style={styles.control}
+              style={styles.switcher}
             />
             {isWide && searchField}
           </Row>
@@ -97,5 +97,6 @@ export function SchedulesScreen({navigation, route}) {
 }
 
 const useStyles = createStyleHook(() => ({
-  control: {flexGrow: 1, flexShrink: 1, flexBasis: 280},
+  switcher: {flexGrow: 1, flexShrink: 1, flexBasis: 340},
+  search: {flexGrow: 2, flexShrink: 2, flexBasis: 220},
 }));

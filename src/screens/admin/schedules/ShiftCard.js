@@ -1,3 +1,4 @@
+import {useWindowDimensions} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {Card} from '@components/cards/Card';
 import {AssociateField} from '@components/inputs/AssociateField';
@@ -6,13 +7,16 @@ import {Field} from '@components/inputs/Field';
 import {JobField} from '@components/inputs/JobField';
 import {Row} from '@components/layout/Row';
 import {useFormatters} from '@hooks/useFormatters';
-import {createStyleHook} from '@providers/ThemeProvider';
 import {isOvernight, sumShiftHours} from './calendar';
+
+// The width in which "10:48 AM" fits on one line, at font scale 1.
+const TIME_FIELD_WIDTH = 136;
 
 export function ShiftCard({form}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const {timeZone} = useFormatters();
+  const {fontScale} = useWindowDimensions();
+  const timeStyle = {flexGrow: 1, flexBasis: TIME_FIELD_WIDTH * fontScale};
   const {values} = form;
   const {error: endError, ...endProps} = form.getInputProps('end');
   const duration = t(
@@ -38,17 +42,17 @@ export function ShiftCard({form}) {
         {...form.getInputProps('date')}
       />
       <Field hint={duration} error={endError}>
-        <Row>
+        <Row isWrapping>
           <DateTimeField
             mode="time"
             label={t('schedules.editor.start')}
-            style={styles.time}
+            style={timeStyle}
             {...form.getInputProps('start')}
           />
           <DateTimeField
             mode="time"
             label={t('schedules.editor.end')}
-            style={styles.time}
+            style={timeStyle}
             {...endProps}
           />
         </Row>
@@ -57,5 +61,3 @@ export function ShiftCard({form}) {
     </Card>
   );
 }
-
-const useStyles = createStyleHook(() => ({time: {flex: 1}}));
