@@ -26,6 +26,18 @@ test('lists a new cost center after saving', async ({app, organization}) => {
   await expect(app.getText('CC-410 · Cost center')).toBeVisible();
 });
 
+test('the empty Cost centers tab starts a cost center', async ({
+  app,
+  organization,
+}) => {
+  await openJobs(app, organization, [PACKING]);
+  await app.getByRole('tab', 'Cost centers').click();
+
+  await app.getButton('Add a cost center').click();
+
+  await expect(app.getByRole('radio', 'Cost center')).toBeChecked();
+});
+
 test('refuses a code that is already in use', async ({app, organization}) => {
   await openJobs(app, organization, [PACKING]);
   await app.getButton('Add job').click();

@@ -3,7 +3,7 @@ import {ListRow} from '@components/cards/ListRow';
 import {IconChip} from '@components/display/IconChip';
 import {Pill} from '@components/display/Pill';
 
-const TYPE_ICONS = {job: 'briefcase-outline', costCenter: 'domain'};
+export const TYPE_ICONS = {job: 'briefcase-outline', costCenter: 'domain'};
 
 /** @param {{job: import('@api/jobs').Job}} props */
 export function JobRow({job, onPress}) {
@@ -19,6 +19,7 @@ export function JobRow({job, onPress}) {
       title={job.name}
       subtitle={`${job.code} · ${t(`jobs.types.${job.type}`)}`}
       trailing={!job.active && <Pill label={t('statuses.inactive')} />}
+      hasChevron={job.active}
       onPress={onPress}
     />
   );

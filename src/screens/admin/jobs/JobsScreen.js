@@ -10,13 +10,19 @@ import {PagedList} from '@components/layout/PagedList';
 import {Screen} from '@components/layout/Screen';
 import {ROUTES} from '@constants/routes';
 import {useDebouncedValue} from '@hooks/useDebouncedValue';
-import {JobRow} from './JobRow';
+import {JobRow, TYPE_ICONS} from './JobRow';
 
 const QUERIES_BY_FILTER = {
   all: {},
   job: {type: 'job', active: true},
   costCenter: {type: 'costCenter', active: true},
   inactive: {active: false},
+};
+
+const EMPTY_ICONS = {
+  all: 'briefcase-plus-outline',
+  ...TYPE_ICONS,
+  inactive: 'briefcase-off-outline',
 };
 
 export function JobsScreen({navigation}) {
@@ -32,21 +38,22 @@ export function JobsScreen({navigation}) {
   const openEditor = params => navigation.navigate(ROUTES.jobEditor, params);
   const addJob = () => openEditor({type: QUERIES_BY_FILTER[filter].type});
 
-  const emptyState =
-    filter !== 'all' || search ? (
-      <EmptyState
-        icon="magnify"
-        title={t('common.noMatches')}
-        message={t('jobs.noMatchesMessage')}
-      />
-    ) : (
-      <EmptyState
-        icon="briefcase-plus-outline"
-        title={t('jobs.empty.title')}
-        message={t('jobs.empty.message')}>
-        <Button label={t('jobs.empty.action')} onPress={addJob} />
-      </EmptyState>
-    );
+  const emptyState = search ? (
+    <EmptyState
+      icon="magnify"
+      title={t('common.noMatches')}
+      message={t('jobs.noMatchesMessage')}
+    />
+  ) : (
+    <EmptyState
+      icon={EMPTY_ICONS[filter]}
+      title={t(`jobs.empty.${filter}.title`)}
+      message={t(`jobs.empty.${filter}.message`)}>
+      {filter !== 'inactive' && (
+        <Button label={t(`jobs.empty.${filter}.action`)} onPress={addJob} />
+      )}
+    </EmptyState>
+  );
 
   return (
     <Screen
