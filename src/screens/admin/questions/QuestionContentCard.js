@@ -16,6 +16,7 @@ export function QuestionContentCard({form}) {
     <Card>
       <TextField
         label={t('questions.editor.text')}
+        placeholder={t('questions.editor.textPlaceholder')}
         multiline
         {...form.getInputProps('text')}
       />

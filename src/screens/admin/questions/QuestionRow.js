@@ -24,7 +24,7 @@ export function QuestionRow({question, onPress, onMoveUp, onMoveDown}) {
   const {text, type, active, appliesTo, flaggedAnswers} = question;
   const punchLabels = PUNCH_TYPES.filter(punchType =>
     appliesTo.includes(punchType),
-  ).map(punchType => t(`punchTypes.${punchType}`));
+  ).map(punchType => t(`punches.types.${punchType}`));
   return (
     <Row gap={0}>
       <View style={styles.summary}>
