@@ -1,4 +1,5 @@
 import {randomUUID} from 'crypto';
+import {getLastWeekTime} from '../support/timecards';
 import {failRequests, stallRequests, test} from './fixtures';
 
 const PORTRAIT_SVG = `<svg width="480" height="640" style="background: #c9d6e2">
@@ -36,8 +37,10 @@ test('list and filters', async ({app, page, t, demo, captureScreen}) => {
   await getRow(page, t('punches.filters.everyone')).click();
   await page.getByRole('radio').first().waitFor();
   await captureScreen('punches-filter-associate');
-  await page.getByRole('radio').first().click();
+  await app.getInput(t('common.search')).fill('Omar');
+  await page.getByRole('radio', {name: 'Omar Siddiqui'}).click();
   await app.getButton(t('punches.filters.apply')).click();
+  await app.getText(t('punches.review.count', {count: 1})).waitFor();
   await captureScreen('punches-filtered');
 });
 
@@ -138,4 +141,78 @@ test('detail error', async ({app, page, t, demo, captureScreen}) => {
   await getRow(page, punch.associate.displayName).click();
   await app.getButton(t('common.retry')).waitFor();
   await captureScreen('punch-error');
+});
+
+test('empty filters', async ({app, t, organization, captureScreen}) => {
+  const namesByFilter = {
+    needsReview: 'punches-to-review-empty',
+    flagged: 'punches-flagged-empty',
+    rejected: 'punches-rejected-empty',
+  };
+  await openPunches(app, organization);
+  for (const [filter, name] of Object.entries(namesByFilter)) {
+    await app.getByRole('tab', t(`punches.filters.${filter}`)).click();
+    await app.getText(t(`punches.empty.${filter}.title`)).waitFor();
+    await captureScreen(name);
+  }
+  await app.getButton(t('punches.filters.title')).click();
+  await app.getByRole('radio', t('punches.filters.presets.week')).click();
+  await app.getButton(t('punches.filters.apply')).click();
+  await app.getText(t('common.noMatches')).waitFor();
+  await captureScreen('punches-no-matches');
+});
+
+test('restoration', async ({app, page, t, organization, captureScreen}) => {
+  const associate = await organization.createAssociate();
+  const device = await organization.registerDevice();
+  const punch = await device.sendPunch(
+    associate,
+    'in',
+    getLastWeekTime(3, '10:48'),
+  );
+  await organization.api.post(`/punches/${punch.id}/corrections`, {
+    voided: true,
+    reason: 'Used the wrong badge',
+  });
+  await openPunches(app, organization);
+  await getRow(page, associate.displayName).click();
+  await app.getButton(t('punches.detail.restore')).click();
+  await app.getInput(t('punches.editor.reason')).fill('It was her own badge');
+  await captureScreen('punch-restore');
+  await app.getButton(t('common.save')).click();
+  await app.getButton(t('punches.void.action')).waitFor();
+  await captureScreen('punch-restored');
+});
+
+test('detail loading', async ({app, page, t, organization, captureScreen}) => {
+  const associate = await organization.createAssociate();
+  const device = await organization.registerDevice();
+  const punch = await device.sendPunch(associate, 'in');
+  await stallRequests(page, `/punches/${punch.id}`);
+  await openPunches(app, organization);
+  await getRow(page, associate.displayName).click();
+  await app.getByRole('progressbar', t('common.loading')).waitFor();
+  await captureScreen('punch-loading');
+});
+
+test('photo error', async ({app, page, t, organization, captureScreen}) => {
+  const associate = await organization.createAssociate();
+  const device = await organization.registerDevice();
+  const punch = await device.sendPunch(associate, 'in');
+  await device.sendPhoto(punch, await page.screenshot({type: 'jpeg'}));
+  await failRequests(page, `/punches/${punch.id}/photo`);
+  await openPunches(app, organization);
+  await getRow(page, associate.displayName).click();
+  await app.getButton(t('common.retry')).waitFor();
+  await captureScreen('punch-photo-error');
+});
+
+test('offline', async ({app, t, demo, captureScreen}) => {
+  await openPunches(app, demo);
+  await app.getByRole('tab', t('punches.filters.needsReview')).click();
+  await app.getButton(t('punches.review.allAction')).click();
+  await app.setOffline(true);
+  await app.getButton(t('punches.review.allConfirm')).click();
+  await app.getButton(t('common.retry')).waitFor();
+  await captureScreen('punches-offline');
 });

@@ -122,12 +122,88 @@ test('new question', async ({app, t, organization, captureScreen}) => {
   await captureScreen('question-invalid');
 });
 
+test('schedule without matches', async ({app, t, demo, captureScreen}) => {
+  await openTab(app, demo, 'Schedules');
+  await app.getInput(t('common.search')).fill('Zzz');
+  await app.getText(t('common.noMatches')).waitFor();
+  await captureScreen('schedules-no-matches');
+});
+
+test('invalid shift', async ({app, t, organization, captureScreen}) => {
+  await openTab(app, organization, 'Schedules');
+  await app.getButton(t('schedules.add')).click();
+  await app.pickDateTime(t('schedules.editor.start'), '10:48');
+  await app.pickDateTime(t('schedules.editor.end'), '10:48');
+  await app.getButton(t('common.save')).click();
+  await app.getText(t('schedules.editor.endEqualsStart')).waitFor();
+  await captureScreen('shift-invalid');
+});
+
+test('inactive job', async ({app, t, organization, captureScreen}) => {
+  const jobs = [
+    {code: 'RCV', name: 'Receiving'},
+    {code: 'RET', name: 'Holiday returns and refurbishment', active: false},
+    {code: 'CC-410', name: 'Facilities', type: 'costCenter', active: false},
+  ];
+  await Promise.all(jobs.map(job => organization.api.post('/jobs', job)));
+  await openTab(app, organization, 'Jobs');
+  await app.getText('Facilities').waitFor();
+  await captureScreen('jobs-inactive');
+  await app.getByRole('tab', t('jobs.filters.costCenter')).click();
+  await app.getText(t('jobs.empty.costCenter.title')).waitFor();
+  await captureScreen('jobs-cost-centers-empty');
+  await app.getInput(t('common.search')).fill('Zzz');
+  await app.getText(t('common.noMatches')).waitFor();
+  await captureScreen('jobs-no-matches');
+  await app.getButton(t('jobs.add')).click();
+  await app.getInput(t('jobs.editor.name')).fill('Maintenance');
+  await app.getInput(t('jobs.editor.code')).fill('CC-410');
+  await app.getButton(t('common.save')).click();
+  await app.getText(t('errors.job_code_in_use')).waitFor();
+  await captureScreen('job-code-in-use');
+});
+
+test('empty job tabs', async ({app, t, organization, captureScreen}) => {
+  await openTab(app, organization, 'Jobs');
+  await app.getByRole('tab', t('jobs.filters.job')).click();
+  await app.getText(t('jobs.empty.job.title')).waitFor();
+  await captureScreen('jobs-active-empty');
+  await app.getByRole('tab', t('jobs.filters.inactive')).click();
+  await app.getText(t('jobs.empty.inactive.title')).waitFor();
+  await captureScreen('jobs-inactive-empty');
+});
+
+test('inactive question', async ({app, t, organization, captureScreen}) => {
+  const textQuestion = {
+    text: 'Describe any equipment that needs repair before the next shift starts.',
+    type: 'text',
+    appliesTo: ['out', 'transfer'],
+    required: false,
+  };
+  await organization.api.post('/questions', textQuestion);
+  await organization.api.post('/questions', {
+    text: 'Do you have a fever?',
+    type: 'yesno',
+    appliesTo: ['in', 'out', 'breakStart', 'breakEnd', 'transfer'],
+    flaggedAnswers: ['yes'],
+    active: false,
+  });
+  await openTab(app, organization, 'Questions');
+  await app.getText(textQuestion.text).waitFor();
+  await captureScreen('questions-inactive');
+  await app.getText(textQuestion.text).click();
+  await app.getInput(t('questions.preview.answer')).waitFor();
+  await captureScreen('question-text');
+});
+
 for (const [tab, paths] of Object.entries(PATHS_BY_TAB)) {
   const name = tab.toLowerCase();
 
   test(`${name} empty`, async ({app, t, organization, captureScreen}) => {
     await openTab(app, organization, tab);
-    await app.getText(t(`${name}.empty.title`)).waitFor();
+    await app
+      .getText(t([`${name}.empty.title`, `${name}.empty.all.title`]))
+      .waitFor();
     await captureScreen(`${name}-empty`);
   });
 

@@ -7,6 +7,17 @@ import {
 } from '../support/timecards';
 import {failRequests, stallRequests, test} from './fixtures';
 
+const WORKDAY = [
+  ['in', '08:00'],
+  ['out', '16:00'],
+];
+
+async function approveAll(app) {
+  await app.getButton(app.t('timecards.approval.all')).click();
+  await app.getButton(app.t('timecards.approval.confirm')).click();
+  await app.getText(app.t('timecards.statuses.approved')).first().waitFor();
+}
+
 test('list and detail', async ({app, page, t, demo, captureScreen}) => {
   await openLastWeek(app, demo);
   await app.getButton(t('timecards.approval.all')).waitFor();
@@ -144,4 +155,72 @@ test('offline', async ({app, page, t, demo, captureScreen}) => {
   await app.getButton(t('timecards.approval.confirm')).click();
   await app.getButton(t('common.retry')).waitFor();
   await captureScreen('timecards-offline');
+});
+
+test('statuses', async ({app, t, organization, captureScreen}) => {
+  const {device} = await seedLastWeek(organization);
+  const maria = await organization.createAssociate({
+    displayName: 'María Fernanda Castellanos-Whitfield',
+    badgeId: '1002',
+  });
+  await sendDay(device, maria, 1, WORKDAY);
+  await openLastWeek(app, organization);
+  await approveAll(app);
+  // Returning to the tab reloads the summary, which otherwise only polls.
+  await app.openTab('Jobs');
+  await sendDay(device, maria, 2, WORKDAY);
+  await device.sendPunch(maria, 'in', getLastWeekTime(3, '08:00'));
+  await app.openTab('Timecards');
+  await app.getText(t('timecards.statuses.changed')).waitFor();
+  await app.getText('58:30').waitFor();
+  await captureScreen('timecards-statuses');
+  await getTimecardRow(app, 'Maya Santos').click();
+  await app.getButton(t('timecards.reopening.action')).click();
+  await captureScreen('timecard-reopen');
+});
+
+test('without hours', async ({app, t, organization, captureScreen}) => {
+  const {displayName} = await organization.createAssociate();
+  await openLastWeek(app, organization);
+  await getTimecardRow(app, displayName).click();
+  await app.getText(t('timecards.days.title')).waitFor();
+  await captureScreen('timecard-no-hours');
+  await app.getButton(t('common.back')).click();
+  await app.getByRole('tab', t('timecards.filters.unapproved')).click();
+  await app.getText(t('timecards.empty.unapproved.title')).waitFor();
+  await captureScreen('timecards-nothing-to-approve');
+  await app.getInput(t('common.search')).fill('Zzz');
+  await app.getText(t('common.noMatches')).waitFor();
+  await captureScreen('timecards-no-matches');
+});
+
+test('export without warnings', async ({
+  app,
+  t,
+  organization,
+  captureScreen,
+}) => {
+  const device = await organization.registerDevice();
+  await sendDay(device, await organization.createAssociate(), 1, WORKDAY);
+  await openLastWeek(app, organization);
+  await approveAll(app);
+  await app.getButton(t('timecards.export.title')).click();
+  await app.getText(t('timecards.checks.ready')).waitFor();
+  await captureScreen('timecard-export');
+});
+
+test('export loading', async ({app, page, t, organization, captureScreen}) => {
+  await stallRequests(page, '/timecard-summary');
+  await openLastWeek(app, organization);
+  await app.getButton(t('timecards.export.title')).click();
+  await app.getByRole('progressbar', t('common.loading')).waitFor();
+  await captureScreen('timecard-export-loading');
+});
+
+test('export error', async ({app, page, t, organization, captureScreen}) => {
+  await failRequests(page, '/timecard-summary');
+  await openLastWeek(app, organization);
+  await app.getButton(t('timecards.export.title')).click();
+  await app.getButton(t('common.retry')).waitFor();
+  await captureScreen('timecard-export-error');
 });
