@@ -165,7 +165,7 @@ test('inactive job', async ({app, t, organization, captureScreen}) => {
 
 test('empty job tabs', async ({app, t, organization, captureScreen}) => {
   await openTab(app, organization, 'Jobs');
-  await app.getByRole('tab', t('jobs.filters.job')).click();
+  await app.getByRole('tab', t('jobs.filters.job')).last().click();
   await app.getText(t('jobs.empty.job.title')).waitFor();
   await captureScreen('jobs-active-empty');
   await app.getByRole('tab', t('jobs.filters.inactive')).click();

@@ -166,11 +166,12 @@ test('statuses', async ({app, t, organization, captureScreen}) => {
   await sendDay(device, maria, 1, WORKDAY);
   await openLastWeek(app, organization);
   await approveAll(app);
-  // Returning to the tab reloads the summary, which otherwise only polls.
-  await app.openTab('Jobs');
   await sendDay(device, maria, 2, WORKDAY);
   await device.sendPunch(maria, 'in', getLastWeekTime(3, '08:00'));
-  await app.openTab('Timecards');
+  // Selecting the period again reloads the summary, which otherwise only polls.
+  await app.getButton(t('timecards.nextPeriod')).click();
+  await app.getText(t('timecards.statuses.empty')).first().waitFor();
+  await app.getButton(t('timecards.previousPeriod')).click();
   await app.getText(t('timecards.statuses.changed')).waitFor();
   await app.getText('58:30').waitFor();
   await captureScreen('timecards-statuses');
