@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useReviewPunch} from '@api/punches';
+import {ButtonRow} from '@components/buttons/ButtonRow';
 import {useErrorToast} from '@hooks/useErrorToast';
 import {useToast} from '@providers/ToastProvider';
-import {ButtonRow} from './ButtonRow';
 
 export function PunchActions({punch, onCorrect}) {
   const {t} = useTranslation();

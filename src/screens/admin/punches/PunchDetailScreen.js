@@ -8,6 +8,7 @@ import {Screen} from '@components/layout/Screen';
 import {ScrollContent} from '@components/layout/ScrollContent';
 import {TwoColumns} from '@components/layout/TwoColumns';
 import {ROUTES} from '@constants/routes';
+import {useDetailLayout} from '@hooks/useDetailLayout';
 import {useFormatters} from '@hooks/useFormatters';
 import {useOpenTab} from '@hooks/useOpenTab';
 import {PunchActions} from './PunchActions';
@@ -18,7 +19,6 @@ import {PunchHistoryCard} from './PunchHistoryCard';
 import {PunchPhotoCard} from './PunchPhotoCard';
 import {PunchReasons} from './PunchReasons';
 import {PunchSummaryCard} from './PunchSummaryCard';
-import {useDetailLayout} from './useDetailLayout';
 
 // The rejections that adding an earlier punch can resolve.
 const REPLAY_REJECT_REASONS = ['duplicate_punch', 'invalid_transition'];

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@components/buttons/Button';
+import {ButtonRow} from '@components/buttons/ButtonRow';
 import {AssociatePicker} from '@components/sheets/AssociatePicker';
 import {DateTimePicker} from '@components/sheets/DateTimePicker';
 import {Sheet} from '@components/sheets/Sheet';
 import {useFormatters} from '@hooks/useFormatters';
-import {ButtonRow} from './ButtonRow';
 import {PunchFilterFields} from './PunchFilterFields';
 import {DEFAULT_PARAMS, setRangeBound} from './punchFilters';
 

@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {useNavigation} from '@react-navigation/native';
 import {ListRow} from '@components/cards/ListRow';
+import {RowNote} from '@components/cards/RowNote';
 import {Avatar} from '@components/display/Avatar';
 import {ROUTES} from '@constants/routes';
 import {useFormatters} from '@hooks/useFormatters';
 import {joinDetails} from '@utils/joinDetails';
 import {formatPunchSource, listReasons} from './punchText';
 import {PunchTypePill} from './PunchTypePill';
-import {RowNote} from './RowNote';
 
 function buildNote(t, punch) {
   if (punch.voided) {

@@ -2,13 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {useShifts} from '@api/shifts';
 import {Button} from '@components/buttons/Button';
 import {ListRow} from '@components/cards/ListRow';
+import {RowNote} from '@components/cards/RowNote';
 import {AppText} from '@components/display/AppText';
 import {Avatar} from '@components/display/Avatar';
 import {EmptyState} from '@components/feedback/EmptyState';
 import {PagedList} from '@components/layout/PagedList';
 import {useFormatters} from '@hooks/useFormatters';
 import {joinDetails} from '@utils/joinDetails';
-import {RowNote} from '../punches/RowNote';
 import {isOvernight, sumShiftHours} from './calendar';
 
 export function DayList({date, search, header, onOpenEditor}) {

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useApproveTimecard, useReopenTimecard} from '@api/timecards';
+import {ButtonRow} from '@components/buttons/ButtonRow';
 import {useConfirmedAction} from '@hooks/useConfirmedAction';
 import {useErrorToast} from '@hooks/useErrorToast';
 import {useToast} from '@providers/ToastProvider';
 import {formatHoursMinutes} from '@utils/durations';
-import {ButtonRow} from '../punches/ButtonRow';
 import {listPeriodWarnings} from './approvalWarnings';
 
 /** @param {{timecard: import('@api/timecards').TimecardDetail}} props */

@@ -2,10 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
+import {RowNote} from '@components/cards/RowNote';
 import {AppText} from '@components/display/AppText';
 import {useFormatters} from '@hooks/useFormatters';
 import {formatHoursMinutes} from '@utils/durations';
-import {RowNote} from '../punches/RowNote';
 import {DaySheet} from './DaySheet';
 import {formatShiftOnDate, listTimecardDays} from './timecardDays';
 

@@ -8,7 +8,7 @@ import {Screen} from '@components/layout/Screen';
 import {ScrollContent} from '@components/layout/ScrollContent';
 import {TwoColumns} from '@components/layout/TwoColumns';
 import {ROUTES} from '@constants/routes';
-import {useDetailLayout} from '../punches/useDetailLayout';
+import {useDetailLayout} from '@hooks/useDetailLayout';
 import {ApprovalActions} from './ApprovalActions';
 import {ApprovalBanner} from './ApprovalBanner';
 import {DaysCard} from './DaysCard';

@@ -1,4 +1,4 @@
-import {Button} from '@components/buttons/Button';
+import {Button} from './Button';
 import {Row} from '@components/layout/Row';
 import {SIZES, SPACING} from '@constants/theme';
 import {createStyleHook} from '@providers/ThemeProvider';

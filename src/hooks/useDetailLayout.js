@@ -1,5 +1,5 @@
 import {SIZES} from '@constants/theme';
-import {useLayout} from '@hooks/useLayout';
+import {useLayout} from './useLayout';
 
 /** A detail screen has two columns in a wide landscape window, and otherwise one. */
 export function useDetailLayout() {
