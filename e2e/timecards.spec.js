@@ -135,3 +135,11 @@ test("pay settings keep an edit and another administrator's change", async ({
     overtimeRule: 'none',
   });
 });
+
+test('keeps the selected pay period across a tab switch', async ({app}) => {
+  await app.openTab('Jobs');
+
+  await app.openTab('Timecards');
+
+  await expect(app.getText('0 of 2 approved')).toBeVisible();
+});

@@ -17,7 +17,8 @@ export function TabButton({
       aria-label={t(`tabs.${name}`)}
       aria-selected={isSelected}
       accessibilityHint={badge?.hint}
-      onPress={() => navigation.navigate(name)}
+      // A tab keeps its filters and period in its route parameters.
+      onPress={() => navigation.navigate(name, undefined, {merge: true})}
       style={style}>
       {children(isSelected ? 'info' : 'secondaryText')}
     </Touchable>

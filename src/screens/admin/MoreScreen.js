@@ -24,7 +24,9 @@ export function MoreScreen({navigation}) {
               title={t(`tabs.${name}`)}
               subtitle={t(`tabDescriptions.${name}`)}
               hasDivider={index > 0}
-              onPress={() => navigation.navigate(name)}
+              onPress={() =>
+                navigation.navigate(name, undefined, {merge: true})
+              }
             />
           ))}
         </Card>
