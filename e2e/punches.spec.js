@@ -88,7 +88,7 @@ test('names the punch that a correction conflicts with', async ({
 
   await expect(
     app.page.getByText(
-      /would repeat the punch before it \(Clock in, .*8:00 AM/,
+      /would repeat the punch before it \(Clock in, .*8:00\sAM/,
     ),
   ).toBeVisible();
 });
@@ -231,7 +231,7 @@ test('filters by associate and date', async ({
   await app.getButton('Apply').click();
 
   await expect(getRow(app, 'Front entrance')).toHaveText([
-    /4:00 PM/,
-    /8:00 AM/,
+    /4:00\sPM/,
+    /8:00\sAM/,
   ]);
 });

@@ -94,7 +94,8 @@ function buildOrganization({email, password}, {accessToken}) {
 }
 
 export async function createOrganization() {
-  const login = {email: `${randomUUID()}@example.com`, password: PASSWORD};
+  const email = `dana.${randomUUID().slice(0, 8)}@example.com`;
+  const login = {email, password: PASSWORD};
   const session = await createApiClient().post('/auth/signup', {
     ...login,
     organizationName: 'Riverside Logistics',

@@ -12,7 +12,8 @@ export const TIME_FORMAT = 'HH:mm';
 
 const DISPLAY_FORMATS = {
   en: {
-    time: 'h:mm A',
+    // The no-break space keeps AM or PM on the line of its time.
+    time: 'h:mm\u00A0A',
     monthDay: 'MMM D',
     date: 'ddd, MMM D',
     dateWithYear: 'ddd, MMM D, YYYY',

@@ -8,8 +8,8 @@ beforeEach(() => jest.useFakeTimers({now: Date.parse('2026-09-18T16:00:00Z')}));
 afterEach(() => jest.useRealTimers());
 
 test.each([
-  ['formatTime', '2026-09-18T21:05:00Z', '5:05 PM', '17:05'],
-  ['formatLocalTime', '00:30', '12:30 AM', '0:30'],
+  ['formatTime', '2026-09-18T21:05:00Z', '5:05\u00A0PM', '17:05'],
+  ['formatLocalTime', '00:30', '12:30\u00A0AM', '0:30'],
   ['formatDate', '2026-09-18', 'Fri, Sep 18', 'Vie. 18 sep.'],
   ['formatDate', '2025-03-03', 'Mon, Mar 3, 2025', 'Lun. 3 mar. 2025'],
   ['formatLongDate', '2026-03-02', 'Monday, March 2', 'Lunes, 2 de marzo'],
@@ -22,7 +22,7 @@ test.each([
   [
     'formatShiftTimes',
     {start: '22:00', end: '06:00'},
-    '10:00 PM – 6:00 AM',
+    '10:00\u00A0PM – 6:00\u00A0AM',
     '22:00 – 6:00',
   ],
 ])('%s formats %j in both languages', (name, value, ...expectedTexts) => {

@@ -18,8 +18,7 @@ export function JobRow({job, onPress}) {
       }
       title={job.name}
       subtitle={`${job.code} · ${t(`jobs.types.${job.type}`)}`}
-      trailing={!job.active && <Pill label={t('statuses.inactive')} />}
-      hasChevron={job.active}
+      pill={!job.active && <Pill label={t('statuses.inactive')} />}
       onPress={onPress}
     />
   );

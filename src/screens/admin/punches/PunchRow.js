@@ -39,7 +39,7 @@ export function PunchRow({punch, hasDate, ...rowProps}) {
       leading={<Avatar name={punch.associate.displayName} />}
       title={punch.associate.displayName}
       subtitle={`${time} · ${formatPunchSource(t, punch)}`}
-      trailing={<PunchTypePill punch={punch} />}
+      pill={<PunchTypePill punch={punch} />}
       hasChevron={false}
       onPress={() =>
         navigation.navigate(ROUTES.punchDetail, {punchId: punch.id})
