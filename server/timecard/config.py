@@ -36,9 +36,11 @@ def parse_database_url(database_url: str) -> URL:
 
 
 def build_celery_config(environment: Environment) -> dict[str, Any]:
-    database_url = parse_database_url(environment.database_url)
+    # kombu would read the part of a scheme before "+" as the transport's name.
+    database_url = make_url(environment.database_url).set(drivername="postgresql")
     database_broker = {
-        "broker_url": f"sqla+{database_url.render_as_string(hide_password=False)}",
+        "broker_url": database_url.render_as_string(hide_password=False),
+        "broker_transport": "timecard.background.broker:DatabaseTransport",
         "broker_transport_options": {"pool_pre_ping": True, "connect_args": {"connect_timeout": 5}},
     }
     broker_url = environment.celery_broker_url
