@@ -9,7 +9,6 @@ from uuid import UUID
 
 from sqlalchemy import insert
 
-from timecard.associates.models import Associate
 from timecard.database import db
 from timecard.exports import hour_reports, punch_report
 from timecard.exports.models import Export, ExportChunk, ReportType
@@ -19,7 +18,7 @@ from timecard.organizations.operations import get_organization
 from timecard.timecards.calculation import HoursCalculator
 from timecard.timecards.pay_settings import create_calculator
 from timecard.timecards.periods import DateRange
-from timecard.timecards.queries import list_candidate_ids, load_associate_batches
+from timecard.timecards.queries import AssociateRow, list_candidate_ids, load_associate_batches
 
 CHUNK_BYTE_COUNT = 1024 * 1024
 PROGRESS_INTERVAL_SECONDS = 0.5
@@ -27,7 +26,7 @@ PROGRESS_INTERVAL_SECONDS = 0.5
 
 class Report(NamedTuple):
     columns: Columns
-    build_rows: Callable[[Iterable[Sequence[Associate]], HoursCalculator], Iterator[Row]]
+    build_rows: Callable[[Iterable[Sequence[AssociateRow]], HoursCalculator], Iterator[Row]]
 
 
 REPORTS: dict[ReportType, Report] = {
@@ -65,7 +64,7 @@ def stream_rows(export: Export) -> Iterator[Row]:
     return REPORTS[export.report].build_rows(stream_batches(export, calculator), calculator)
 
 
-def stream_batches(export: Export, calculator: HoursCalculator) -> Iterator[Sequence[Associate]]:
+def stream_batches(export: Export, calculator: HoursCalculator) -> Iterator[Sequence[AssociateRow]]:
     """Commit the progress at intervals, which also shows that this worker is alive."""
     associate_ids = list_candidate_ids(export.org_id, calculator, export.associate_id)
     finished_count, next_report_time = 0, 0.0

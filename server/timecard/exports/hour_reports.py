@@ -6,12 +6,11 @@ from datetime import date
 from decimal import ROUND_HALF_UP, Decimal
 from functools import cache
 
-from timecard.associates.models import Associate
 from timecard.exports.writers import Columns, Row
 from timecard.timecards.calculation import HoursCalculator
 from timecard.timecards.exceptions import ExceptionType
 from timecard.timecards.overtime import PayTotals
-from timecard.timecards.queries import Timecard, stream_timecards
+from timecard.timecards.queries import AssociateRow, Timecard, stream_timecards
 from timecard.timecards.responses import describe_punch, load_jobs
 from timecard.timecards.schemas import ApprovalStatus
 from timecard.timecards.worked_shifts import SECONDS_PER_HOUR
@@ -59,7 +58,7 @@ EXCEPTION_LABELS: dict[ExceptionType, str] = {
 HUNDREDTH = Decimal("0.01")
 
 
-def build_associate_cells(associate: Associate) -> Row:
+def build_associate_cells(associate: AssociateRow) -> Row:
     return associate.display_name, associate.badge_id, associate.payroll_id
 
 
@@ -79,7 +78,7 @@ def list_exception_labels(timecard: Timecard, time_zone: str) -> list[tuple[date
 
 
 def build_totals_rows(
-    batches: Iterable[Sequence[Associate]], calculator: HoursCalculator
+    batches: Iterable[Sequence[AssociateRow]], calculator: HoursCalculator
 ) -> Iterator[Row]:
     for timecard in stream_timecards(batches, calculator):
         if timecard.is_listed:
@@ -96,7 +95,7 @@ def build_totals_rows(
 
 
 def build_daily_rows(
-    batches: Iterable[Sequence[Associate]], calculator: HoursCalculator
+    batches: Iterable[Sequence[AssociateRow]], calculator: HoursCalculator
 ) -> Iterator[Row]:
     """Yield a row for each date and job with hours, and for each date with only an exception."""
     get_jobs = cache(load_jobs)

@@ -9,7 +9,6 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import case, select
 from sqlalchemy.orm import aliased
 
-from timecard.associates.models import Associate
 from timecard.auth.models import AdminUser
 from timecard.database import db
 from timecard.devices.models import Device
@@ -19,6 +18,7 @@ from timecard.jobs.models import Job
 from timecard.punches.models import Punch
 from timecard.punches.types import PunchType
 from timecard.timecards.calculation import HoursCalculator
+from timecard.timecards.queries import AssociateRow
 
 PUNCH_COLUMNS: Columns = {
     **ASSOCIATE_COLUMNS,
@@ -84,13 +84,15 @@ SELECT_PUNCH_LOG = (
 
 
 def build_punch_rows(
-    batches: Iterable[Sequence[Associate]], calculator: HoursCalculator
+    batches: Iterable[Sequence[AssociateRow]], calculator: HoursCalculator
 ) -> Iterator[Row]:
     for batch in batches:
         yield from build_batch_rows(batch, calculator)
 
 
-def build_batch_rows(associates: Sequence[Associate], calculator: HoursCalculator) -> Iterator[Row]:
+def build_batch_rows(
+    associates: Sequence[AssociateRow], calculator: HoursCalculator
+) -> Iterator[Row]:
     statement = SELECT_PUNCH_LOG.where(
         Punch.associate_id.in_([associate.id for associate in associates]),
         Punch.punch_time >= datetime.fromtimestamp(calculator.calendar.range_start_time, UTC),

@@ -5,9 +5,11 @@ import re
 from collections.abc import Callable, Iterable, Sequence
 from datetime import date
 from decimal import Decimal
+from functools import cache
 from pathlib import Path
 from typing import NamedTuple
 
+from openpyxl.utils.datetime import to_excel
 from xlsxwriter import Workbook
 
 from timecard.exports.models import FileFormat
@@ -41,9 +43,12 @@ def escape_formula(value: CellValue) -> CellValue:
 
 
 def write_xlsx(path: Path, columns: Columns, rows: Iterable[Row]) -> None:
-    options = {"constant_memory": True, "default_date_format": "yyyy-mm-dd", "tmpdir": path.parent}
+    options = {"constant_memory": True, "tmpdir": path.parent}
+    # A report repeats a few dates, which write_datetime would convert for each cell.
+    get_serial = cache(to_excel)
     with Workbook(path, options) as workbook:
         sheet = workbook.add_worksheet("Timecards")
+        date_format = workbook.add_format({"num_format": "yyyy-mm-dd"})
         sheet.freeze_panes(1, 0)
         for column_index, width in enumerate(columns.values()):
             sheet.set_column(column_index, column_index, width)
@@ -52,15 +57,14 @@ def write_xlsx(path: Path, columns: Columns, rows: Iterable[Row]) -> None:
             if row_index >= MAX_XLSX_ROW_COUNT:
                 raise RowLimitError(f"An XLSX sheet holds at most {MAX_XLSX_ROW_COUNT} rows")
             for column_index, value in enumerate(row):
-                if isinstance(value, int | Decimal):
-                    sheet.write_number(row_index, column_index, float(value))
-                elif isinstance(value, date):
-                    sheet.write_datetime(row_index, column_index, value)
-                elif value:
+                if isinstance(value, str):
                     # Unlike write(), this never stores text such as "=1+1" as a formula.
-                    sheet.write_string(
-                        row_index, column_index, XML_ILLEGAL_CHARACTERS.sub(" ", value)
-                    )
+                    if text := XML_ILLEGAL_CHARACTERS.sub(" ", value):
+                        sheet.write_string(row_index, column_index, text)
+                elif isinstance(value, date):
+                    sheet.write_number(row_index, column_index, get_serial(value), date_format)
+                elif value is not None:
+                    sheet.write_number(row_index, column_index, float(value))
 
 
 class FileWriter(NamedTuple):

@@ -8,7 +8,7 @@ from flask import current_app
 
 from timecard.database import db
 
-# A computation holds two pooled connections, so at most 40% of the pool is used for them.
+# A computation holds up to three pooled connections, so at most 60% of the pool is used for them.
 POOL_SIZE_PER_COMPUTATION = 5
 
 

@@ -2,9 +2,9 @@
 
 from collections.abc import Iterator, Sequence
 from datetime import UTC, datetime
-from typing import Any
 from uuid import UUID
 
+from pydantic_core import from_json
 from sqlalchemy import (
     BigInteger,
     Connection,
@@ -19,8 +19,6 @@ from sqlalchemy import (
     select,
     true,
 )
-from sqlalchemy.sql.functions import Function
-from sqlalchemy.types import NullType
 
 from timecard.database import bind_ids, db
 from timecard.punches.models import IS_ACCEPTED, IS_EFFECTIVE, Punch
@@ -28,8 +26,8 @@ from timecard.timecards.workdays import WorkdayCalendar
 from timecard.timecards.worked_shifts import TimecardPunch
 
 
-def build_punch_statement() -> Select[*tuple[Any, ...]]:
-    """Select a row for each associate, with an array for each field of TimecardPunch.
+def build_punch_statement() -> Select[str]:
+    """Select a row for each associate, with a JSON array for each field of TimecardPunch.
 
     The interval from :start to :end is widened, for each associate, to the nearest accepted
     clock-in or clock-out on each side. A shift that crosses either bound is therefore whole.
@@ -75,12 +73,12 @@ def build_punch_statement() -> Select[*tuple[Any, ...]]:
             (punch.flag_reasons.any_() == "clock_skew", "clock_skew"),
         ),
     )
-    # An aggregate directly over a sorted subquery keeps its order. NullType spares the arrays
-    # SQLAlchemy's conversion of each item.
-    arrays = select(
-        *(Function("array_agg", field, type_=NullType()).label(None) for field in fields)
-    ).lateral("arrays")
-    return select(arrays).join_from(associates, arrays, true()).order_by(associates.c["index"])
+    # An aggregate directly over a sorted subquery keeps its order.
+    json_arrays = func.json_build_array(*map(func.array_agg, fields))
+    arrays = select(cast(json_arrays, Text).label("json")).lateral("arrays")
+    return (
+        select(arrays.c.json).join_from(associates, arrays, true()).order_by(associates.c["index"])
+    )
 
 
 SELECT_PUNCHES = build_punch_statement()
@@ -99,6 +97,12 @@ def load_punches(
         "start": datetime.fromtimestamp(calendar.start_time, UTC),
         "end": datetime.fromtimestamp(calendar.end_time, UTC),
     }
-    rows = (connection or db.session.connection()).execute(SELECT_PUNCHES, parameters).all()
+    rows = (connection or db.session.connection()).scalars(SELECT_PUNCHES, parameters).all()
+    return map(parse_punches, rows)
+
+
+def parse_punches(json_arrays: str) -> list[TimecardPunch]:
+    """from_json is several times faster than psycopg's array loader."""
+    arrays = from_json(json_arrays)
     # The arrays are null for an associate without punches.
-    return (list(map(TimecardPunch, *arrays)) if arrays[0] else [] for arrays in rows)
+    return list(map(TimecardPunch, *arrays)) if arrays[0] else []

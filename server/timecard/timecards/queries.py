@@ -1,15 +1,17 @@
 """Combines associates, their computed hours and their approvals into timecards."""
 
+from collections import deque
 from collections.abc import Callable, Generator, Iterable, Iterator, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
 from dataclasses import dataclass
 from datetime import UTC, datetime
-from itertools import islice
+from itertools import chain, islice
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, any_, exists, func, or_, select
-from sqlalchemy.orm import load_only
+from sqlalchemy import Row, Select, any_, exists, func, or_, select
+from sqlalchemy.orm import Bundle
 
 from timecard.api.pagination import Page, PageQuery, encode_cursor, fetch_page
 from timecard.associates.models import Associate
@@ -25,10 +27,15 @@ from timecard.timecards.worked_shifts import TimecardPunch
 
 SORT_COLUMNS = (Associate.sort_name, Associate.id)
 # Bounds memory, and the CPU time between the queries at which a gevent worker serves others.
-ASSOCIATE_DAYS_PER_BATCH = 1400
+ASSOCIATE_DAYS_PER_BATCH = 2800
 MIN_BATCH_DAY_COUNT = 14
+# PostgreSQL takes longer to load a batch than Python does to compute it.
+PREFETCHED_BATCH_COUNT = 2
 
-LOAD_TIMECARD_COLUMNS = load_only(
+# Plain rows load several times faster than Associate instances.
+ASSOCIATE_ROW = Bundle[Any](
+    "associate",
+    Associate.id,
     Associate.org_id,
     Associate.sort_name,
     Associate.display_name,
@@ -37,16 +44,16 @@ LOAD_TIMECARD_COLUMNS = load_only(
     Associate.active,
 )
 SELECT_ASSOCIATES = (
-    select(Associate)
-    .where(Associate.id == any_(bind_ids("ids")))
-    .options(LOAD_TIMECARD_COLUMNS)
-    .order_by(*SORT_COLUMNS)
+    select(ASSOCIATE_ROW).where(Associate.id == any_(bind_ids("ids"))).order_by(*SORT_COLUMNS)
 )
+
+# Anything with the attributes of ASSOCIATE_ROW.
+AssociateRow = Associate | Row[*tuple[Any, ...]]
 
 
 @dataclass
 class Timecard:
-    associate: Associate
+    associate: AssociateRow
     hours: ComputedHours
     approval: Approval | None
 
@@ -100,7 +107,7 @@ def list_candidate_ids(
 
 def load_associate_batches(
     associate_ids: Sequence[UUID], calculator: HoursCalculator
-) -> Iterator[Sequence[Associate]]:
+) -> Iterator[Sequence[AssociateRow]]:
     batch_size = get_batch_size(calculator)
     for index in range(0, len(associate_ids), batch_size):
         parameters = {"ids": associate_ids[index : index + batch_size]}
@@ -113,7 +120,7 @@ def get_batch_size(calculator: HoursCalculator) -> int:
 
 
 def compute_timecards(
-    associates: Sequence[Associate],
+    associates: Sequence[AssociateRow],
     calculator: HoursCalculator,
     load_punch_lists: Callable[[], Iterable[list[TimecardPunch]]] | None = None,
 ) -> Iterator[Timecard]:
@@ -128,18 +135,23 @@ def compute_timecards(
 
 
 def stream_timecards(
-    batches: Iterable[Sequence[Associate]], calculator: HoursCalculator
+    batches: Iterable[Sequence[AssociateRow]], calculator: HoursCalculator
 ) -> Generator[Timecard, None, None]:
-    """Compute each batch while a second connection loads the next batch's punches."""
+    """Compute each batch while other connections load the next batches' punches."""
     engine = db.engine.execution_options(isolation_level="AUTOCOMMIT")
-    with engine.connect() as connection, ThreadPoolExecutor(max_workers=1) as executor:
-        previous_timecards: Iterable[Timecard] = ()
+
+    def load_batch_punches(associate_ids: list[UUID]) -> Iterator[list[TimecardPunch]]:
+        with engine.connect() as connection:
+            return load_punches(associate_ids, calculator.calendar, connection)
+
+    pending_batches: deque[Iterator[Timecard]] = deque()
+    with ThreadPoolExecutor(PREFETCHED_BATCH_COUNT) as executor:
         for batch in batches:
-            associate_ids = [associate.id for associate in batch]
-            future = executor.submit(load_punches, associate_ids, calculator.calendar, connection)
-            yield from previous_timecards
-            previous_timecards = compute_timecards(batch, calculator, future.result)
-        yield from previous_timecards
+            future = executor.submit(load_batch_punches, [associate.id for associate in batch])
+            pending_batches.append(compute_timecards(batch, calculator, future.result))
+            if len(pending_batches) > PREFETCHED_BATCH_COUNT:
+                yield from pending_batches.popleft()
+        yield from chain.from_iterable(pending_batches)
 
 
 def compute_timecard(org_id: UUID, associate_id: UUID, calculator: HoursCalculator) -> Timecard:
@@ -153,9 +165,11 @@ def list_timecards(
     statement = (
         select_candidates(org_id, calculator)
         .where(build_search_condition(query.search))
-        .options(LOAD_TIMECARD_COLUMNS)
+        .with_only_columns(ASSOCIATE_ROW)
     )
-    batches = fetch_batches(statement, query.cursor, get_batch_size(calculator))
+    max_batch_size = get_batch_size(calculator)
+    batch_size = max_batch_size if query.is_filtered else min(max_batch_size, query.limit + 1)
+    batches = fetch_batches(statement, query.cursor, batch_size)
     # Without a filter the first batch fills the page, so loading ahead would be wasted.
     timecards = (
         stream_timecards(batches, calculator)
@@ -171,8 +185,8 @@ def list_timecards(
 
 
 def fetch_batches(
-    statement: Select[Associate], cursor: str | None, batch_size: int
-) -> Iterator[list[Associate]]:
+    statement: Select[AssociateRow], cursor: str | None, batch_size: int
+) -> Iterator[list[AssociateRow]]:
     while True:
         page = fetch_page(statement, SORT_COLUMNS, PageQuery(limit=batch_size, cursor=cursor))
         yield page.items
