@@ -2,15 +2,13 @@
 
 import csv
 import re
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Callable, Iterable, Iterator, Sequence
 from datetime import date
 from decimal import Decimal
-from functools import cache
 from pathlib import Path
 from typing import NamedTuple
 
-from openpyxl.utils.datetime import to_excel
-from xlsxwriter import Workbook
+from rustpy_xlsxwriter import write_worksheet
 
 from timecard.exports.models import FileFormat
 
@@ -23,6 +21,7 @@ Columns = dict[str, int]
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n")
 XML_ILLEGAL_CHARACTERS = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 MAX_XLSX_ROW_COUNT = 1_048_576
+MAX_XLSX_CELL_LENGTH = 32_767
 
 
 class RowLimitError(Exception):
@@ -43,28 +42,33 @@ def escape_formula(value: CellValue) -> CellValue:
 
 
 def write_xlsx(path: Path, columns: Columns, rows: Iterable[Row]) -> None:
-    options = {"constant_memory": True, "tmpdir": path.parent}
-    # A report repeats a few dates, which write_datetime would convert for each cell.
-    get_serial = cache(to_excel)
-    with Workbook(path, options) as workbook:
-        sheet = workbook.add_worksheet("Timecards")
-        date_format = workbook.add_format({"num_format": "yyyy-mm-dd"})
-        sheet.freeze_panes(1, 0)
-        for column_index, width in enumerate(columns.values()):
-            sheet.set_column(column_index, column_index, width)
-        sheet.write_row(0, 0, list(columns), workbook.add_format({"bold": True}))
-        for row_index, row in enumerate(rows, 1):
-            if row_index >= MAX_XLSX_ROW_COUNT:
-                raise RowLimitError(f"An XLSX sheet holds at most {MAX_XLSX_ROW_COUNT} rows")
-            for column_index, value in enumerate(row):
-                if isinstance(value, str):
-                    # Unlike write(), this never stores text such as "=1+1" as a formula.
-                    if text := XML_ILLEGAL_CHARACTERS.sub(" ", value):
-                        sheet.write_string(row_index, column_index, text)
-                elif isinstance(value, date):
-                    sheet.write_number(row_index, column_index, get_serial(value), date_format)
-                elif value is not None:
-                    sheet.write_number(row_index, column_index, float(value))
+    """The writer streams its records, and stores text such as "=1+1" as text."""
+    write_worksheet(
+        build_xlsx_records(columns, rows),
+        str(path),
+        sheet_name="Timecards",
+        freeze_row=1,
+        bold_headers=True,
+        column_widths=list(columns.values()),
+        datetime_format="yyyy-mm-dd",
+    )
+
+
+def build_xlsx_records(columns: Columns, rows: Iterable[Row]) -> Iterator[dict[str, CellValue]]:
+    row_count = 0
+    for row_count, row in enumerate(rows, 1):
+        if row_count >= MAX_XLSX_ROW_COUNT:
+            raise RowLimitError(f"An XLSX sheet holds at most {MAX_XLSX_ROW_COUNT} rows")
+        yield dict(zip(columns, map(fit_xlsx_cell, row), strict=True))
+    if row_count == 0:
+        # The header is written from the first record's keys.
+        yield dict.fromkeys(columns)
+
+
+def fit_xlsx_cell(value: CellValue) -> CellValue:
+    if isinstance(value, str):
+        return XML_ILLEGAL_CHARACTERS.sub(" ", value[:MAX_XLSX_CELL_LENGTH])
+    return value
 
 
 class FileWriter(NamedTuple):
