@@ -4,7 +4,13 @@ const which = require('which');
 
 // The workers share one API process.
 const MAX_WORKER_COUNT = 4;
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The full browser spends over a second of CPU time on each test's window.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 const executablePath =
   process.env.CHROMIUM_PATH ??
