@@ -8,7 +8,7 @@ import {createStyleHook} from '@providers/ThemeProvider';
 export function WallClock({siteName, time, size}) {
   const styles = useStyles();
   const {formatTime, formatLongDate} = useFormatters();
-  const [digits, meridiem] = formatTime(time).split(' ');
+  const [digits, meridiem] = formatTime(time).split(/\s/);
   const variant = size > 100 ? 'largeTitle' : 'kioskLabel';
   return (
     <View>
