@@ -3,6 +3,7 @@
 from collections.abc import Callable, Iterable, Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from datetime import datetime
+from functools import cache
 from typing import Annotated, Any, TypeVar, get_args
 from uuid import UUID, uuid4
 
@@ -18,6 +19,7 @@ from sqlalchemy import (
     ForeignKey,
     ForeignKeyConstraint,
     MetaData,
+    Select,
     Text,
     Uuid,
     bindparam,
@@ -89,14 +91,22 @@ def execute_core(
     return session.connection().execute(statement, parameters)
 
 
-def get_org_row(model: type[ModelT], org_id: UUID, row_id: UUID, *, lock: bool = False) -> ModelT:
-    """Return the row, or raise NotFoundError if it is missing or has another org_id."""
-    statement = select(model).where(model.org_id == org_id, model.id == row_id)
+@cache
+def select_org_row(model: type[ModelT], lock: bool) -> Select[ModelT]:
+    statement = select(model).where(
+        model.org_id == bindparam("org_id"), model.id == bindparam("id")
+    )
     if lock:
-        statement = statement.with_for_update(key_share=True, of=model).execution_options(
+        return statement.with_for_update(key_share=True, of=model).execution_options(
             populate_existing=True
         )
-    row = db.session.scalar(statement)
+    return statement
+
+
+def get_org_row(model: type[ModelT], org_id: UUID, row_id: UUID, *, lock: bool = False) -> ModelT:
+    """Return the row, or raise NotFoundError if it is missing or has another org_id."""
+    statement: Select[ModelT] = select_org_row(model, lock)
+    row = db.session.scalar(statement, {"org_id": org_id, "id": row_id})
     if row is None:
         raise NotFoundError(model.__name__, row_id)
     return row

@@ -1,11 +1,13 @@
-"""Transport security, request ids and the access log."""
+"""What happens before and after every request."""
 
 import logging
 import time
+from http import HTTPStatus
 from secrets import token_hex
 
 from flask import Flask, Response, current_app, g, has_request_context, request
 
+from timecard.database import db
 from timecard.errors import ApiError
 
 HSTS_POLICY = "max-age=31536000; includeSubDomains"
@@ -29,6 +31,7 @@ def register_request_hooks(app: Flask) -> None:
     )
     app.before_request(start_request)
     app.after_request(finish_request)
+    app.after_request(commit_read_transaction)
 
 
 def start_request() -> None:
@@ -40,6 +43,13 @@ def start_request() -> None:
 def require_https() -> None:
     if current_app.config["HTTPS_REQUIRED"] and not request.is_secure:
         raise ApiError(403, "https_required", "The request scheme must be https, got http")
+
+
+def commit_read_transaction(response: Response) -> Response:
+    """After a rollback, which is the default, psycopg deallocates its prepared statements."""
+    if request.method == "GET" and response.status_code == HTTPStatus.OK:
+        db.session.commit()
+    return response
 
 
 def finish_request(response: Response) -> Response:

@@ -77,7 +77,7 @@ def send_schedule_mail(
     address: str, organization: Organization, associate: Associate, language: Language
 ) -> None:
     text = TEXT_BY_LANGUAGE[language]
-    shifts = list_upcoming_shifts(organization.id, associate.id, DAY_COUNT)
+    shifts = list_upcoming_shifts(organization.id, associate.id, organization.time_zone, DAY_COUNT)
     date_range = RANGE_SEPARATOR.join(
         format_month_day(day, language) for day in get_schedule_range(organization)
     )

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from datetime import datetime, time, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select, tuple_
+from sqlalchemy import bindparam, or_, select, tuple_
 from sqlalchemy.orm import contains_eager, joinedload
 
 from timecard.api.pagination import Page, SortColumns, decode_cursor, fetch_page
@@ -10,11 +10,17 @@ from timecard.associates.models import Associate
 from timecard.associates.operations import build_search_condition
 from timecard.clock import get_current_time, get_local_date
 from timecard.database import db, get_org_row
-from timecard.organizations.operations import get_organization
 from timecard.shifts.models import Shift
 from timecard.shifts.schemas import ShiftQuery, WeekScheduleQuery
 
 SHIFT_SORT_COLUMNS: SortColumns = [Shift.date, Shift.start, Associate.sort_name, Shift.id]
+SELECT_SHIFTS = select(Shift).options(joinedload(Shift.job)).order_by(Shift.local_start)
+SELECT_UPCOMING_SHIFTS = SELECT_SHIFTS.where(
+    Shift.org_id == bindparam("org_id"),
+    Shift.associate_id == bindparam("associate_id"),
+    Shift.date.between(bindparam("first_date"), bindparam("last_date")),
+    Shift.local_end > bindparam("day_start"),
+)
 
 
 def list_shifts(org_id: UUID, query: ShiftQuery) -> Page[Shift]:
@@ -50,7 +56,8 @@ def list_week_schedules(org_id: UUID, query: WeekScheduleQuery) -> Page[dict[str
     )
     page = fetch_page(statement, [Associate.sort_name, Associate.id], query)
     shifts_by_associate: dict[UUID, list[Shift]] = {associate.id: [] for associate in page.items}
-    for shift in fetch_shifts(Shift.associate_id.in_(shifts_by_associate), is_in_week):
+    week_shifts = SELECT_SHIFTS.where(Shift.associate_id.in_(shifts_by_associate), is_in_week)
+    for shift in db.session.scalars(week_shifts):
         shifts_by_associate[shift.associate_id].append(shift)
     schedules: list[dict[str, object]] = [
         {
@@ -65,17 +72,20 @@ def list_week_schedules(org_id: UUID, query: WeekScheduleQuery) -> Page[dict[str
     return Page(schedules, page.next_cursor)
 
 
-def list_upcoming_shifts(org_id: UUID, associate_id: UUID, day_count: int) -> Sequence[Shift]:
+def list_upcoming_shifts(
+    org_id: UUID, associate_id: UUID, time_zone: str, day_count: int
+) -> Sequence[Shift]:
     """Return the shifts that intersect day_count local days from today, with `job` loaded."""
-    get_org_row(Associate, org_id, associate_id)
-    today = get_local_date(get_current_time(), get_organization(org_id).time_zone)
-    return fetch_shifts(
-        Shift.associate_id == associate_id,
-        Shift.date.between(today - timedelta(days=1), today + timedelta(days=day_count - 1)),
-        Shift.local_end > datetime.combine(today, time.min),
-    )
-
-
-def fetch_shifts(*conditions: ColumnElement[bool]) -> Sequence[Shift]:
-    statement = select(Shift).where(*conditions).options(joinedload(Shift.job))
-    return db.session.scalars(statement.order_by(Shift.local_start)).all()
+    today = get_local_date(get_current_time(), time_zone)
+    parameters = {
+        "org_id": org_id,
+        "associate_id": associate_id,
+        "first_date": today - timedelta(days=1),
+        "last_date": today + timedelta(days=day_count - 1),
+        "day_start": datetime.combine(today, time.min),
+    }
+    shifts = db.session.scalars(SELECT_UPCOMING_SHIFTS, parameters).all()
+    if not shifts:
+        # Raises NotFoundError for an unknown associate.
+        get_org_row(Associate, org_id, associate_id)
+    return shifts

@@ -4,7 +4,12 @@ from flask import Blueprint
 
 from timecard.api.openapi import declare_response
 from timecard.api.pagination import Page
-from timecard.auth.guards import admin_required, device_required, get_current_org_id
+from timecard.auth.guards import (
+    admin_required,
+    device_required,
+    get_current_device,
+    get_current_org_id,
+)
 from timecard.database import db
 from timecard.shifts import operations, queries, week_copy
 from timecard.shifts.models import Shift
@@ -89,5 +94,6 @@ def post_week_copy(json: WeekCopyCreate) -> WeekCopyResponse:
 @device_required
 @declare_response(200, ScheduleResponse)
 def get_schedule(associate_id: UUID, query: ScheduleQuery) -> ScheduleResponse:
-    shifts = queries.list_upcoming_shifts(get_current_org_id(), associate_id, query.days)
+    device = get_current_device()
+    shifts = queries.list_upcoming_shifts(device.org_id, associate_id, device.time_zone, query.days)
     return ScheduleResponse.model_validate({"items": shifts})
