@@ -10,6 +10,7 @@ from uuid import UUID, uuid4
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import (
     ARRAY,
+    JSON,
     CheckConstraint,
     ColumnElement,
     CursorResult,
@@ -20,10 +21,13 @@ from sqlalchemy import (
     ForeignKeyConstraint,
     MetaData,
     Select,
+    TableValuedAlias,
     Text,
     Uuid,
     bindparam,
     cast,
+    column,
+    func,
     select,
 )
 from sqlalchemy.exc import IntegrityError
@@ -77,6 +81,15 @@ class UuidArray(UserDefinedType[Iterable[UUID]]):
 def bind_ids(name: str) -> ColumnElement[Sequence[UUID]]:
     """Build a parameter that takes any iterable of UUIDs."""
     return cast(bindparam(name, type_=UuidArray()), ARRAY(Uuid))
+
+
+def build_json_rows(
+    parameter_name: str, model: type[Base], column_names: Iterable[str]
+) -> TableValuedAlias:
+    """Build a FROM item that reads a JSON array of objects as columns of model."""
+    columns = [column(name, model.__table__.c[name].type) for name in column_names]
+    records = func.json_to_recordset(cast(bindparam(parameter_name, type_=Text), JSON))
+    return records.table_valued(*columns).render_derived(parameter_name, with_types=True)
 
 
 def execute_core(

@@ -3,43 +3,22 @@
 Rows travel as one JSON parameter, so one prepared statement serves any number of rows.
 """
 
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import fields
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import (
-    JSON,
-    TableValuedAlias,
-    Text,
-    any_,
-    bindparam,
-    cast,
-    column,
-    func,
-    select,
-    update,
-)
+from sqlalchemy import any_, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from timecard.associates.models import Associate
 from timecard.clock import get_current_time
-from timecard.database import Base, execute_core
+from timecard.database import build_json_rows, execute_core
 from timecard.punches.drafts import PunchDraft
 from timecard.punches.models import Punch
 from timecard.punches.replay import WorkState
 
 PUNCH_COLUMN_NAMES = [field.name for field in fields(PunchDraft)]
-
-
-def build_json_rows(
-    parameter_name: str, model: type[Base], column_names: Iterable[str]
-) -> TableValuedAlias:
-    """Build a FROM item that reads a JSON array of objects as columns of model."""
-    columns = [column(name, model.__table__.c[name].type) for name in column_names]
-    records = func.json_to_recordset(cast(bindparam(parameter_name, type_=Text), JSON))
-    return records.table_valued(*columns).render_derived(parameter_name, with_types=True)
-
 
 STATE_ROWS = build_json_rows("states", Associate, ["id", *WorkState._fields])
 
