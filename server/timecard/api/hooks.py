@@ -47,7 +47,9 @@ def require_https() -> None:
 
 def commit_read_transaction(response: Response) -> Response:
     """After a rollback, which is the default, psycopg deallocates its prepared statements."""
-    if request.method == "GET" and response.status_code == HTTPStatus.OK:
+    # A prepared search would normalize its pattern for every row, which is 3 to 5 times slower.
+    is_search = "search" in request.args
+    if request.method == "GET" and response.status_code == HTTPStatus.OK and not is_search:
         db.session.commit()
     return response
 
