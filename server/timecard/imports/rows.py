@@ -7,7 +7,7 @@ from dataclasses import dataclass, field
 from statistics import mode
 from typing import Any
 
-from openpyxl.cell.cell import ERROR_CODES
+from openrsxl.cell.cell import ERROR_CODES
 from pydantic import ValidationError
 
 from timecard.associates.schemas import AssociateUpdate

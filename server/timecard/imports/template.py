@@ -1,8 +1,8 @@
 from io import BytesIO
 
-from openpyxl import Workbook
-from openpyxl.styles import Font
-from openpyxl.styles.numbers import FORMAT_TEXT
+from openrsxl import Workbook
+from openrsxl.styles import Font
+from openrsxl.styles.numbers import FORMAT_TEXT
 
 from timecard.organizations.models import Language
 

@@ -5,7 +5,7 @@ from io import BytesIO
 from typing import Any
 from zipfile import ZipFile
 
-from openpyxl import load_workbook
+from openrsxl import load_workbook
 
 from timecard.errors import ApiError
 from timecard.imports import limits
@@ -29,7 +29,7 @@ def read_xlsx_table(content: bytes) -> Table | None:
                     return Table(header, rows, sheet.title if len(sheets) > 1 else None)
     except ApiError:
         raise
-    # openpyxl has no exception type of its own for a damaged workbook.
+    # openrsxl has no exception type of its own for a damaged workbook.
     except Exception as error:
         message = f"file is not a readable XLSX workbook: {type(error).__name__}"
         raise limits.InvalidFileError("import_unreadable", message) from None
@@ -37,7 +37,7 @@ def read_xlsx_table(content: bytes) -> Table | None:
 
 
 def validate_archive_size(content: bytes) -> None:
-    """Refuse an oversized workbook before openpyxl spends seconds on parsing it."""
+    """Refuse an oversized workbook before it is parsed."""
     with ZipFile(BytesIO(content)) as archive:
         if sum(member.file_size for member in archive.infolist()) > limits.MAX_UNPACKED_BYTES:
             raise limits.FileTooLargeError
