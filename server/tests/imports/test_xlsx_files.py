@@ -26,6 +26,7 @@ def build_archive(member_content):
     ("value", "number_format", "expected"),
     [
         (4217, "000000", "004217"),
+        (4217, '"E"00000', "E04217"),
         (4217, "General", "4217"),
         (4217, "#,##0.00", "4217"),
         (123456789012, "General", "123456789012"),
@@ -47,6 +48,22 @@ def test_number_beyond_15_digits_is_refused(tenant):
     assert list_refusals(send_file(tenant, content)) == [(4, "number_format", "badgeId")]
 
 
+def test_carriage_return_escape_is_whitespace(tenant):
+    send_file(tenant, save_workbook(build_workbook(HEADER, ["Ann_x000D_\nLee", "1001"])))
+
+    assert get_names_by_badge(tenant) == {"1001": "Ann Lee"}
+
+
+def test_formatted_empty_rows_do_not_count_toward_the_row_limit(tenant):
+    workbook = build_workbook(HEADER, ["Ann", "1001"])
+    for row_number in range(3, 51_000):
+        workbook.active.cell(row_number, 2).number_format = "@"
+
+    send_file(tenant, save_workbook(workbook))
+
+    assert get_names_by_badge(tenant) == {"1001": "Ann"}
+
+
 def test_first_visible_sheet_with_a_header_is_read(tenant):
     workbook = build_workbook(["Instructions"])
     for title, state in [("Old", "hidden"), ("Staff", "visible")]:
@@ -62,7 +79,9 @@ def test_first_visible_sheet_with_a_header_is_read(tenant):
     ("member_content", "code"),
     [
         pytest.param(b"<worksheet/>", "import_unreadable", id="damaged"),
-        pytest.param(b"<row></row>" * 51_000, "import_too_many_rows", id="row count"),
+        pytest.param(
+            b"<row><c><v>1</v></c></row>" * 51_000, "import_too_many_rows", id="row count"
+        ),
         pytest.param(bytes(50 * 2**20 + 1), "import_too_large", id="unpacked size"),
     ],
 )

@@ -1,4 +1,3 @@
-import re
 from collections.abc import Iterator
 from contextlib import closing
 from io import BytesIO
@@ -10,11 +9,10 @@ from openrsxl import load_workbook
 from timecard.errors import ApiError
 from timecard.imports import limits
 from timecard.imports.headers import find_header
+from timecard.imports.number_formats import format_integer
 from timecard.imports.tables import Table, collect_data_rows
 
 LAST_SHEET_ROW_NUMBER = 1_048_576
-# A spreadsheet keeps 15 digits of a number and replaces the rest with zeros.
-MIN_ROUNDED_NUMBER = 10**15
 
 
 def read_xlsx_table(content: bytes) -> Table | None:
@@ -42,7 +40,9 @@ def validate_archive_size(content: bytes) -> None:
         if sum(member.file_size for member in archive.infolist()) > limits.MAX_UNPACKED_BYTES:
             raise limits.FileTooLargeError
         for name in archive.namelist():
-            row_count = archive.read(name).count(b"</row>")
+            # An empty row is stored too if its cells have a format, such as a border.
+            rows = archive.read(name).split(b"</row>")
+            row_count = sum(b"</v>" in row or b"</is>" in row for row in rows)
             if row_count > limits.MAX_ROW_COUNT + limits.MAX_HEADER_ROW_NUMBER:
                 raise limits.TooManyRowsError
 
@@ -54,13 +54,10 @@ def read_rows(sheet: Any, column_count: int) -> Iterator[list[str]]:
 
 
 def format_cell(cell: Any) -> str:
-    """Return the cell's text, with the leading zeros of a number format such as 000000."""
     value = cell.value
     if value is None:
         return ""
-    if type(value) not in (int, float) or value % 1:
-        return str(value)
-    if value >= MIN_ROUNDED_NUMBER:
-        return f"{value:.5E}"
-    zeros = re.fullmatch("(0+)(;.*)?", cell.number_format)
-    return str(int(value)).zfill(len(zeros[1]) if zeros else 0)
+    if type(value) in (int, float) and value % 1 == 0:
+        return format_integer(int(value), cell.number_format)
+    # XLSX stores a carriage return as this escape, which openrsxl leaves in the text.
+    return str(value).replace("_x000D_", "\r")
