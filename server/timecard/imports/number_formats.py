@@ -20,7 +20,10 @@ def format_integer(number: int, number_format: str) -> str:
     """Return 004217 for the format 000000 and E-4217 for "E-"0, but 4217 for #,##0.00."""
     if number >= MIN_ROUNDED_NUMBER:
         return f"{number:.5E}"
-    prefix, *suffixes = split_at_zeros(number_format)
+    literals = split_at_zeros(number_format)
+    if len(literals) < 2:
+        return str(number)
+    prefix, *suffixes = literals
     digits = str(number).zfill(len(suffixes))
     # Digits beyond the format's zeros precede the first zero.
     excess_count = len(digits) - len(suffixes)
@@ -30,13 +33,13 @@ def format_integer(number: int, number_format: str) -> str:
 
 @lru_cache
 def split_at_zeros(number_format: str) -> list[str]:
-    """Return the literal texts around the format's zeros, or [""] for an unsupported format."""
+    """Return the literal texts around the format's zeros, or [] for an unsupported format."""
     literals = [""]
     for token in TOKEN_PATTERN.finditer(number_format):
         if token["unsupported"]:
-            return [""]
+            return []
         if token["zero"]:
             literals.append("")
         elif token["literal"]:
             literals[-1] += token["literal"].strip('"').removeprefix("\\")
-    return literals if len(literals) > 1 else [""]
+    return literals

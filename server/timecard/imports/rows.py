@@ -18,7 +18,7 @@ from timecard.imports.tables import Table
 IDENTIFIER_FIELDS = ("badgeId", "payrollId")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 # Programs write ="004217" in order to keep a spreadsheet from dropping the zeros.
-TEXT_FORMULA_PATTERN = re.compile(r'^="([^"]*)"$')
+TEXT_FORMULA_PATTERN = re.compile(r'="([^"]*)"')
 # These add to the words that pydantic accepts, such as yes, no, true, false, 1 and 0.
 ACTIVE_VALUES_BY_KEYWORD = {
     **dict.fromkeys(["active", "si", "activo", "activa", "verdadero"], True),
@@ -69,7 +69,8 @@ def extract_texts(cells: list[str], header: Header) -> dict[str, str]:
 
 def normalize_cell(cell: str) -> str:
     text = unicodedata.normalize("NFC", " ".join(cell.split()))
-    return TEXT_FORMULA_PATTERN.sub(r"\1", text)
+    formula = TEXT_FORMULA_PATTERN.fullmatch(text)
+    return formula[1] if formula else text
 
 
 def validate_row(row: ImportRow) -> None:
