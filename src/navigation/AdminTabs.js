@@ -1,5 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {TAB_ICONS} from '@constants/routes';
+import {ROUTES, TAB_ICONS} from '@constants/routes';
 import {useLayout} from '@hooks/useLayout';
 import {ADMIN_SCREENS} from './adminScreens';
 import {BottomBar} from './BottomBar';
@@ -16,6 +16,10 @@ const renderBottomBar = props => <BottomBar {...props} />;
 
 export function AdminTabs() {
   const {isWide} = useLayout();
+  // Removing More makes the navigator select the tab that was open before it.
+  const screens = TAB_SCREENS.filter(
+    ([name]) => !isWide || name !== ROUTES.more,
+  );
   return (
     <Tabs.Navigator
       backBehavior="history"
@@ -24,7 +28,7 @@ export function AdminTabs() {
         headerShown: false,
         tabBarPosition: isWide ? 'left' : 'bottom',
       }}>
-      {TAB_SCREENS.map(([name, component]) => (
+      {screens.map(([name, component]) => (
         <Tabs.Screen key={name} name={name} component={component} />
       ))}
     </Tabs.Navigator>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '@components/display/AppText';
 import {Icon} from '@components/display/Icon';
 import {Logo} from '@components/display/Logo';
-import {ROUTES, TAB_ICONS} from '@constants/routes';
+import {TAB_ICONS} from '@constants/routes';
 import {RADII, SIZES, SPACING} from '@constants/theme';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {TabBadge} from './TabBadge';
@@ -15,7 +15,6 @@ export function Sidebar({state, navigation, insets}) {
   const styles = useStyles();
   const badges = useTabBadges();
   const currentName = state.routeNames[state.index];
-  const names = state.routeNames.filter(name => name !== ROUTES.more);
   return (
     <View
       role="tablist"
@@ -32,7 +31,7 @@ export function Sidebar({state, navigation, insets}) {
         <View style={styles.logo}>
           <Logo />
         </View>
-        {names.map(name => {
+        {state.routeNames.map(name => {
           const isSelected = name === currentName;
           return (
             <TabButton

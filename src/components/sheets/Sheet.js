@@ -19,9 +19,10 @@ const AVOIDING_VIEW_PROPS = {behavior: 'padding'};
 
 /**
  * A bottom sheet that is open while it is mounted. Its height follows its
- * content, unless `isTall` fixes it for a list.
+ * content, unless `isTall` fixes it for a list. `onBack` replaces closing as
+ * the action of Android's back button.
  */
-export function Sheet({title, onClose, isTall, footer, children}) {
+export function Sheet({title, onClose, onBack, isTall, footer, children}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const sheetRef = useRef(null);
@@ -38,8 +39,7 @@ export function Sheet({title, onClose, isTall, footer, children}) {
       onClose={onClose}
       openDuration={0}
       closeDuration={0}
-      closeOnPressBack
-      customModalProps={MODAL_PROPS}
+      customModalProps={{...MODAL_PROPS, onRequestClose: onBack ?? onClose}}
       customAvoidingViewProps={AVOIDING_VIEW_PROPS}
       customStyles={{
         wrapper: styles.wrapper,

@@ -16,9 +16,11 @@ export function PunchFilterSheet({initialParams, onApply, onClose}) {
   const [params, setParams] = useState(initialParams);
   const [pageName, setPageName] = useState(null);
 
+  const showFirstPage = () => setPageName(null);
+
   function closePage(newParams) {
     setParams(newParams);
-    setPageName(null);
+    showFirstPage();
   }
 
   function renderPage() {
@@ -55,7 +57,7 @@ export function PunchFilterSheet({initialParams, onApply, onClose}) {
     <Button
       variant="secondary"
       label={t('common.back')}
-      onPress={() => setPageName(null)}
+      onPress={showFirstPage}
     />
   ) : (
     <ButtonRow
@@ -75,6 +77,7 @@ export function PunchFilterSheet({initialParams, onApply, onClose}) {
       title={t(`punches.filters.${pageName ?? 'title'}`)}
       isTall={pageName === 'associate'}
       footer={footer}
+      onBack={pageName ? showFirstPage : undefined}
       onClose={onClose}>
       {renderPage()}
     </Sheet>
