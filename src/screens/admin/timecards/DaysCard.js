@@ -2,12 +2,17 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
-import {RowNote} from '@components/cards/RowNote';
 import {AppText} from '@components/display/AppText';
+import {Pill} from '@components/display/Pill';
 import {useFormatters} from '@hooks/useFormatters';
 import {formatHoursMinutes} from '@utils/durations';
 import {DaySheet} from './DaySheet';
 import {formatShiftOnDate, listTimecardDays} from './timecardDays';
+
+/** A line may break after a dash, unless a word joiner (U+2060) follows it. */
+function preventLineBreaks(text) {
+  return text.replaceAll(' ', '\u00a0').replaceAll('–', '–\u2060');
+}
 
 /** @param {{timecard: import('@api/timecards').TimecardDetail}} props */
 export function DaysCard({timecard}) {
@@ -62,6 +67,11 @@ function DayRow({day, today, onPress}) {
     <ListRow
       hasDivider
       title={formatDate(date)}
+      pill={
+        isCorrected && (
+          <Pill label={t('timecards.days.corrected')} tone="info" />
+        )
+      }
       trailing={
         <AppText
           variant="button"
@@ -80,13 +90,10 @@ function DayRow({day, today, onPress}) {
       {scheduledShifts.map(shift => (
         <AppText key={shift.id} variant="caption" color="secondaryText">
           {t('timecards.days.scheduled', {
-            times: formatShiftTimes(shift).replaceAll(' ', '\u00a0'),
+            times: preventLineBreaks(formatShiftTimes(shift)),
           })}
         </AppText>
       ))}
-      {isCorrected && (
-        <RowNote icon="pencil-outline" text={t('timecards.days.corrected')} />
-      )}
     </ListRow>
   );
 }
