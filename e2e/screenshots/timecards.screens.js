@@ -1,3 +1,5 @@
+import moment from 'moment-timezone';
+import {TIME_ZONE} from '../support/api';
 import {
   getLastWeekTime,
   getTimecardRow,
@@ -112,6 +114,9 @@ test('export', async ({app, page, t, organization, captureScreen}) => {
   await app.getButton(t('timecards.export.create')).click();
   await app.getButton(t('timecards.export.share')).waitFor();
   await captureScreen('timecard-export-ready');
+  await organization.api.patch('/settings', {overtimeRule: 'none'});
+  await app.getText(t('timecards.export.outdated')).waitFor();
+  await captureScreen('timecard-export-outdated');
 });
 
 test('empty and pay settings', async ({
@@ -146,6 +151,32 @@ test('error', async ({app, page, t, demo, captureScreen}) => {
   await openLastWeek(app, demo);
   await app.getButton(t('common.retry')).waitFor();
   await captureScreen('timecards-error');
+});
+
+test('summary error', async ({app, page, t, demo, captureScreen}) => {
+  await failRequests(page, '/timecard-summary');
+  await openLastWeek(app, demo);
+  await app.getButton(t('common.retry')).waitFor();
+  await captureScreen('timecards-summary-error');
+});
+
+test('corrected day', async ({app, t, organization, captureScreen}) => {
+  const {maya} = await seedLastWeek(organization);
+  const [firstPunch] = await organization.listPunches();
+  await organization.api.post(`/punches/${firstPunch.id}/corrections`, {
+    punchTime: new Date(getLastWeekTime(1, '07:30')).toISOString(),
+    reason: 'Started early',
+  });
+  await organization.api.post('/shifts', {
+    associateId: maya.id,
+    date: moment.tz(getLastWeekTime(1), TIME_ZONE).format('YYYY-MM-DD'),
+    start: '08:00',
+    end: '16:30',
+  });
+  await openLastWeek(app, organization);
+  await getTimecardRow(app, maya.displayName).click();
+  await app.getText(t('timecards.days.corrected')).waitFor();
+  await captureScreen('timecard-corrected');
 });
 
 test('offline', async ({app, page, t, demo, captureScreen}) => {

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {keepPreviousData} from '@tanstack/react-query';
+import {hashKey, keepPreviousData} from '@tanstack/react-query';
 import {useServices} from '@providers/ServicesProvider';
 import {useAdminList, useAdminMutation, useAdminQuery} from './queryHooks';
 
@@ -26,20 +26,23 @@ function useIsRangeVisible(range) {
   return useIsFocused() && Boolean(range);
 }
 
+const hashWithoutSearch = query => hashKey([{...query, search: undefined}]);
+
 /** @param {DateRange | undefined} range */
 export function useTimecards(range, filters) {
-  return useAdminList(
-    '/timecards',
-    {...range, ...filters},
-    {
-      enabled: useIsRangeVisible(range),
-      // Hours of one period must never show under the dates of another.
-      placeholderData: (previousData, previousQuery) =>
-        previousQuery?.queryKey[1].query.rangeStart === range?.rangeStart
-          ? previousData
-          : undefined,
+  const query = {...range, ...filters};
+  return useAdminList('/timecards', query, {
+    enabled: useIsRangeVisible(range),
+    // Only a search keeps the previous rows while it loads. Those of another
+    // period or filter, or an empty list, would read as the result.
+    placeholderData(previousData, previousQuery) {
+      const isReusable =
+        previousData?.pages[0].items.length > 0 &&
+        hashWithoutSearch(previousQuery.queryKey[1].query) ===
+          hashWithoutSearch(query);
+      return isReusable ? previousData : undefined;
     },
-  );
+  });
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<TimecardSummary>} */

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   isExportPending,
@@ -6,32 +7,69 @@ import {
   useShareExport,
 } from '@api/exports';
 import {Button} from '@components/buttons/Button';
+import {ButtonRow} from '@components/buttons/ButtonRow';
 import {AppText} from '@components/display/AppText';
 import {Banner} from '@components/feedback/Banner';
 import {ProgressBar} from '@components/feedback/ProgressBar';
 import {getErrorMessage} from '@utils/getErrorMessage';
 
-/** Creates the file of `request`, shows the progress, and shares it. */
-export function ExportActions({request}) {
+// The fields of a TimecardSummary that reflect a file's content.
+const EXPORTED_FIELD_NAMES = [
+  'regularSeconds',
+  'overtimeSeconds',
+  'doubleTimeSeconds',
+  'approvedCount',
+  'changedCount',
+  'unapprovedCount',
+  'withExceptionsCount',
+  'inProgressCount',
+];
+
+/**
+ * Creates the file of `request`, shows the progress, and shares it. The file is
+ * outdated once `summary` differs from its value at the creation.
+ */
+export function ExportActions({request, summary}) {
   const {t} = useTranslation();
   const createExport = useCreateExport();
   const progressQuery = useExportProgress(createExport.data);
   const {shareExport, isSharing} = useShareExport();
+  const [exportedSummary, setExportedSummary] = useState(null);
   const fileExport = progressQuery.data;
   const error =
     createExport.error ??
     progressQuery.error ??
     (fileExport?.failureCode && {code: fileExport.failureCode});
 
+  function createFile() {
+    setExportedSummary(summary);
+    createExport.mutate(request);
+  }
+
   if (!error && fileExport?.status === 'ready') {
+    const isOutdated = EXPORTED_FIELD_NAMES.some(
+      name => summary[name] !== exportedSummary[name],
+    );
     return (
       <>
-        <Banner tone="success" message={t('timecards.export.ready')} />
-        <Button
-          icon="export-variant"
-          label={t('timecards.export.share')}
-          isLoading={isSharing}
-          onPress={() => shareExport(fileExport)}
+        <Banner
+          tone={isOutdated ? 'warning' : 'success'}
+          message={t(`timecards.export.${isOutdated ? 'outdated' : 'ready'}`)}
+        />
+        <ButtonRow
+          buttons={[
+            {
+              variant: isOutdated ? 'secondary' : 'primary',
+              icon: 'export-variant',
+              label: t('timecards.export.share'),
+              isLoading: isSharing,
+              onPress: () => shareExport(fileExport),
+            },
+            isOutdated && {
+              label: t('timecards.export.createAgain'),
+              onPress: createFile,
+            },
+          ]}
         />
       </>
     );
@@ -54,7 +92,7 @@ export function ExportActions({request}) {
       <Button
         label={t('timecards.export.create')}
         isLoading={createExport.isPending}
-        onPress={() => createExport.mutate(request)}
+        onPress={createFile}
       />
     </>
   );

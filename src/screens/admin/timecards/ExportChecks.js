@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useNavigation} from '@react-navigation/native';
 import {Card} from '@components/cards/Card';
 import {ListRow} from '@components/cards/ListRow';
 import {IconChip} from '@components/display/IconChip';
@@ -31,16 +32,25 @@ const CHECKS = [
 ];
 
 /**
- * What is unapproved or incomplete.
+ * What is unapproved or incomplete, for everyone or for `associate`.
  *
  * @param {{summary: import('@api/timecards').TimecardSummary}} props
  */
-export function ExportChecks({summary}) {
+export function ExportChecks({summary, associate}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const openTab = useOpenTab();
   const {hasEnded, rangeStart, unsyncedDevices} = summary;
   const failedChecks = CHECKS.filter(({name}) => summary[name] > 0);
   const hasWarnings = failedChecks.length > 0 || !hasEnded;
+
+  function openTimecards(filter) {
+    if (associate) {
+      navigation.popTo(ROUTES.timecardDetail, {associate, date: rangeStart});
+    } else {
+      openTab(ROUTES.timecards, {filter, date: rangeStart});
+    }
+  }
 
   if (!hasWarnings && unsyncedDevices.length === 0) {
     return summary.approvedCount > 0 ? (
@@ -59,10 +69,7 @@ export function ExportChecks({summary}) {
               hasDivider
               leading={<IconChip icon={icon} tone={tone} size={32} />}
               title={t(`timecards.checks.${name}`, {count: summary[name]})}
-              onPress={
-                filter &&
-                (() => openTab(ROUTES.timecards, {filter, date: rangeStart}))
-              }
+              onPress={filter && (() => openTimecards(filter))}
             />
           ))}
           {!hasEnded && (

@@ -36,13 +36,17 @@ export function ExportScreen({route}) {
       footer={
         // The key discards a finished file when the request changes.
         summary && (
-          <ExportActions key={JSON.stringify(request)} request={request} />
+          <ExportActions
+            key={JSON.stringify(request)}
+            request={request}
+            summary={summary}
+          />
         )
       }>
       <ScrollContent query={query} maxWidth={SIZES.form}>
         <PayPeriodSwitcher period={period} />
         <QueryContent query={query}>
-          {() => <ExportChecks summary={summary} />}
+          {() => <ExportChecks summary={summary} associate={associate} />}
         </QueryContent>
         {summary &&
           Object.entries(OPTIONS_BY_FIELD).map(([field, values]) => (

@@ -14,6 +14,7 @@ import {useLayout} from '@hooks/useLayout';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {PayPeriodSwitcher} from './PayPeriodSwitcher';
 import {PeriodSummaryCard} from './PeriodSummaryCard';
+import {SummaryErrorBanner} from './SummaryErrorBanner';
 import {TimecardRow} from './TimecardRow';
 import {TimecardsEmptyState} from './TimecardsEmptyState';
 import {useSelectedPeriod} from './useSelectedPeriod';
@@ -46,10 +47,18 @@ export function TimecardsScreen({navigation, route}) {
   const date = period.range?.rangeStart;
   const isInline = isWide && isLandscape;
   const summary = debouncedSearch ? undefined : summaryQuery.data;
-  const hasSummaryCard =
-    summary && filter !== 'exceptions' && listQuery.data?.length > 0;
+  const hasSummaryHeader =
+    !debouncedSearch && filter !== 'exceptions' && listQuery.data?.length > 0;
   const refetch = () =>
     Promise.all([listQuery.refetch(), summaryQuery.refetch()]);
+
+  function renderSummary() {
+    // A list that failed shows its own banner, whose Retry refetches both.
+    if (summaryQuery.isError && !listQuery.isError) {
+      return <SummaryErrorBanner query={summaryQuery} />;
+    }
+    return summary && <PeriodSummaryCard summary={summary} />;
+  }
 
   return (
     <Screen
@@ -95,7 +104,7 @@ export function TimecardsScreen({navigation, route}) {
       <PagedList
         query={period.getDisplayedQuery({...listQuery, refetch})}
         getKey={timecard => timecard.associateId}
-        header={hasSummaryCard && <PeriodSummaryCard summary={summary} />}
+        header={hasSummaryHeader && renderSummary()}
         emptyState={
           <TimecardsEmptyState filter={filter} search={debouncedSearch} />
         }
