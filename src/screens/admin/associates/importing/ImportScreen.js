@@ -30,6 +30,16 @@ export function ImportScreen({navigation}) {
     }
   }
 
+  function submitImport() {
+    submission.mutateAsync(file).catch(importError => {
+      // The footer shows the error, unless the user has left the screen.
+      if (!navigation.isFocused()) {
+        const message = getErrorMessage(t, importError);
+        showToast(t('common.notSaved', {message}), 'danger');
+      }
+    });
+  }
+
   function renderActions() {
     if (submission.isSuccess) {
       return (
@@ -55,7 +65,7 @@ export function ImportScreen({navigation}) {
           label={t('importing.preview.submit', {count})}
           disabled={count === 0}
           isLoading={submission.isPending}
-          onPress={() => submission.mutate(file)}
+          onPress={submitImport}
         />
         <Button
           variant="text"
