@@ -36,3 +36,11 @@ test('does not keep a token that arrives after the screen has closed', async () 
 
   expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
 });
+
+test('warns that the old code may work after a failed regeneration', async () => {
+  workplace.switches.isRefusing = true;
+
+  await pressControl('Regenerate');
+
+  expect(screen.getByText(/Your old code may still work/)).toBeOnTheScreen();
+});

@@ -28,7 +28,7 @@ export function QrCodeActions({associate, regeneration}) {
       {regeneration.isError && (
         <KioskBanner
           tone="danger"
-          message={getErrorMessage(t, regeneration.error)}
+          message={`${t('kiosk.qrCode.regenerationFailed')} ${getErrorMessage(t, regeneration.error)}`}
         />
       )}
       <EmailButton request={emailRequest} />
