@@ -7,7 +7,10 @@ import {test as baseTest} from '../support/fixtures';
 const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
 
 const VIEWPORTS = {
+  smallPhone: {width: 360, height: 592},
+  mediumPhone: {width: 360, height: 700},
   phone: {width: 390, height: 844},
+  landscapePhone: {width: 844, height: 390},
   portrait: {width: 820, height: 1180},
   landscape: {width: 1180, height: 820},
 };
@@ -31,6 +34,14 @@ const VARIANTS_BY_LANGUAGE = {
     ['landscape', 'light'],
   ],
 };
+
+function listVariants(sizes) {
+  return sizes.flatMap(size => [
+    [size, 'light', LARGE_FONT_SCALE],
+    [size, 'dark'],
+    [size, 'light'],
+  ]);
+}
 
 async function waitForLayout(page) {
   await page.evaluate(async () => {
@@ -74,10 +85,15 @@ export const test = baseTest.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
   demo: async ({}, provide) => provide(await openOrganization(demoLogin)),
 
-  /** Saves the current screen as screenshots/<name>/<language>-<size>-<mode>[-large].png. */
+  /**
+   * Saves the current screen as screenshots/<name>/<language>-<size>-<mode>[-large].png.
+   * `sizes`, keys of VIEWPORTS, replaces the default sizes.
+   */
   captureScreen: ({page}, provide, {project}) =>
-    provide(async name => {
-      const variants = VARIANTS_BY_LANGUAGE[project.name];
+    provide(async (name, sizes) => {
+      const variants = sizes
+        ? listVariants(sizes)
+        : VARIANTS_BY_LANGUAGE[project.name];
       for (const [size, colorScheme, fontScale] of variants) {
         await page.setViewportSize(VIEWPORTS[size]);
         await page.emulateMedia({colorScheme});

@@ -16,6 +16,7 @@ export function useKioskLayout() {
     isTablet,
     isSpacious,
     isShort,
+    safeHeight: height - insets.top - insets.bottom,
     hasTwoPanes: isLandscape,
     gap: isSpacious ? 20 : SPACING.md,
     gutter,

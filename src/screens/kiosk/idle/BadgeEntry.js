@@ -15,11 +15,11 @@ const LETTER_ROWS = ['ABCDEF', 'GHIJKL', 'MNOPQR', 'STUVWX'].map(row => [
 ]);
 const MAX_LARGE_TEXT_LENGTH = 12;
 
-export function BadgeEntry({onSubmit, isBusy}) {
+export function BadgeEntry({onSubmit, isBusy, isCompact}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {colors} = useTheme();
-  const {isTablet, isShort} = useKioskLayout();
+  const {isTablet} = useKioskLayout();
   const [badgeId, setBadgeId] = useState('');
   const [hasLetters, setHasLetters] = useState(false);
   const displayedText = useTypedText() || badgeId;
@@ -31,6 +31,7 @@ export function BadgeEntry({onSubmit, isBusy}) {
     }
   }
 
+  const keyGap = isCompact ? SPACING.xs : SPACING.sm;
   const widthFactor = hasLetters ? 2 : 1;
   const modeKey = {
     label: hasLetters ? '123' : 'ABC',
@@ -47,14 +48,14 @@ export function BadgeEntry({onSubmit, isBusy}) {
   const keypadProps = hasLetters
     ? {
         rows: [...LETTER_ROWS, [modeKey, 'Y', 'Z', submitKey]],
-        gap: isShort ? SPACING.xs : SPACING.sm,
+        gap: keyGap,
         minKeyHeight: SIZES.control,
         maxKeyHeight: 74,
         fontSize: 26,
       }
     : {
         rows: [...DIGIT_ROWS, [modeKey, '0', submitKey]],
-        gap: isTablet ? SPACING.md : SPACING.sm,
+        gap: isTablet ? SPACING.md : keyGap,
       };
 
   return (

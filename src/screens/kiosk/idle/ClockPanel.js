@@ -11,12 +11,13 @@ import {useKiosk} from '@providers/KioskProvider';
 import {createStyleHook} from '@providers/ThemeProvider';
 import {selectKioskStatus} from '@store/kioskSlice';
 import {useKioskLayout} from '../common/useKioskLayout';
+import {CompactClock} from './CompactClock';
 import {UnlockCorner} from './UnlockCorner';
 import {WallClock} from './WallClock';
 
 const MAX_CLOCK_SIZE = 160;
 
-export function ClockPanel({hasReaderHint, style}) {
+export function ClockPanel({hasReaderHint, isCompact, style}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {width, height} = useLayout();
@@ -43,15 +44,21 @@ export function ClockPanel({hasReaderHint, style}) {
   }
 
   return (
-    <View style={[styles.panel, {gap}, style]}>
-      <UnlockCorner color="panelText" />
-      <View style={styles.clock}>
-        <WallClock
-          siteName={catalog.siteName}
-          time={time}
-          size={Math.min(clockSize, MAX_CLOCK_SIZE)}
-        />
-      </View>
+    <View style={[styles.panel, {gap: isCompact ? SPACING.xs : gap}, style]}>
+      {isCompact ? (
+        <CompactClock siteName={catalog.siteName} time={time} />
+      ) : (
+        <>
+          <UnlockCorner color="panelText" />
+          <View style={styles.clock}>
+            <WallClock
+              siteName={catalog.siteName}
+              time={time}
+              size={Math.min(clockSize, MAX_CLOCK_SIZE)}
+            />
+          </View>
+        </>
+      )}
       {hasReaderHint && (isTablet || isOnline) && (
         <Row gap={SPACING.lg} style={isSpacious && styles.hint}>
           <Icon

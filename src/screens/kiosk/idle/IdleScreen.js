@@ -17,6 +17,9 @@ import {BadgeEntry} from './BadgeEntry';
 import {ClockPanel} from './ClockPanel';
 import {LockoutMessage} from './LockoutMessage';
 
+// A phone with less safe height gets the compact layout, which does not scroll.
+const MIN_REGULAR_HEIGHT = 750;
+
 // Each language is offered in its own words.
 const OTHER_LANGUAGES = {
   en: {language: 'es', label: 'Español'},
@@ -26,8 +29,18 @@ const OTHER_LANGUAGES = {
 export function IdleScreen() {
   const {t, i18n} = useTranslation();
   const styles = useStyles();
-  const {hasTwoPanes, isTablet, isSpacious, gap, gutter, padding} =
-    useKioskLayout();
+  const {
+    hasTwoPanes,
+    isTablet,
+    isSpacious,
+    isShort,
+    safeHeight,
+    gap,
+    gutter,
+    padding,
+  } = useKioskLayout();
+  const isCompact = !isTablet && safeHeight < MIN_REGULAR_HEIGHT;
+  const scanButtonSize = isCompact ? 'small' : 'medium';
   const {runtime, actions} = useKiosk();
   const {allowBadge, allowQr, allowHid} = useSelector(selectCatalog).settings;
   const {isIdentifying} = useSelector(selectVisit);
@@ -44,7 +57,11 @@ export function IdleScreen() {
     }
     if (allowBadge) {
       return (
-        <BadgeEntry onSubmit={actions.submitBadge} isBusy={isIdentifying} />
+        <BadgeEntry
+          onSubmit={actions.submitBadge}
+          isBusy={isIdentifying}
+          isCompact={isCompact}
+        />
       );
     }
     return (
@@ -65,11 +82,12 @@ export function IdleScreen() {
       contentContainerStyle={[styles.screen, hasTwoPanes && styles.twoPanes]}>
       <ClockPanel
         hasReaderHint={allowHid && hasKeypad}
+        isCompact={isCompact && !hasTwoPanes}
         style={[
           padding,
           hasTwoPanes
             ? [styles.leftPane, {paddingRight: gutter}]
-            : [styles.topPane, {paddingBottom: gap * 1.5}],
+            : [styles.topPane, {paddingBottom: isCompact ? gap : gap * 1.5}],
         ]}
       />
       <View
@@ -80,7 +98,12 @@ export function IdleScreen() {
             ? [styles.rightPane, {paddingLeft: gutter}]
             : {paddingTop: gap},
         ]}>
-        <View style={[styles.entry, isSpacious && {gap: SPACING.lg}]}>
+        <View
+          style={[
+            styles.entry,
+            isCompact && {gap: isShort ? SPACING.xs : SPACING.sm},
+            isSpacious && {gap: SPACING.lg},
+          ]}>
           <Row>
             <AppText
               role="heading"
@@ -109,7 +132,7 @@ export function IdleScreen() {
               )}
               <Button
                 variant={allowBadge || allowHid ? 'outline' : 'primary'}
-                size={isTablet ? 'large' : 'medium'}
+                size={isTablet ? 'large' : scanButtonSize}
                 icon="qrcode-scan"
                 label={t('kiosk.idle.scanQr')}
                 onPress={() => actions.openScreen(KIOSK_SCREENS.qrScan)}

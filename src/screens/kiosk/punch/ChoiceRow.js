@@ -3,16 +3,19 @@ import {Button} from '@components/buttons/Button';
 import {AppText} from '@components/display/AppText';
 import {SPACING} from '@constants/theme';
 import {createStyleHook} from '@providers/ThemeProvider';
-import {useKioskLayout} from '../common/useKioskLayout';
+import {useMissedPunchLayout} from './useMissedPunchLayout';
 
 /** @param {{options: {value, label: string}[]}} props */
 export function ChoiceRow({label, options, value, onChange}) {
   const styles = useStyles();
-  const {isTablet} = useKioskLayout();
+  const {isTablet, hasHeadings, hasSingleRowOptions} = useMissedPunchLayout();
   return (
     <View style={styles.field}>
-      <AppText variant="heading">{label}</AppText>
-      <View role="radiogroup" style={styles.options}>
+      {hasHeadings && <AppText variant="heading">{label}</AppText>}
+      <View
+        role="radiogroup"
+        aria-label={label}
+        style={[styles.options, !hasSingleRowOptions && styles.wrapping]}>
         {options.map(option => (
           <Button
             key={option.value}
@@ -21,7 +24,11 @@ export function ChoiceRow({label, options, value, onChange}) {
             size={isTablet ? 'large' : 'small'}
             variant={option.value === value ? 'outline' : 'secondary'}
             label={option.label}
-            icon={option.value === value ? 'check' : undefined}
+            icon={
+              option.value === value && !hasSingleRowOptions
+                ? 'check'
+                : undefined
+            }
             onPress={() => onChange(option.value)}
             style={[styles.option, option.value === value && styles.selected]}
           />
@@ -33,7 +40,8 @@ export function ChoiceRow({label, options, value, onChange}) {
 
 const useStyles = createStyleHook(colors => ({
   field: {gap: SPACING.sm},
-  options: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  option: {flexGrow: 1, paddingHorizontal: SPACING.sm},
+  options: {flexDirection: 'row', gap: SPACING.sm},
+  wrapping: {flexWrap: 'wrap'},
+  option: {flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm},
   selected: {backgroundColor: colors.infoTint},
 }));

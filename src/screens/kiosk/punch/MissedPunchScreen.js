@@ -1,20 +1,17 @@
 import {View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {Button} from '@components/buttons/Button';
-import {Banner} from '@components/feedback/Banner';
-import {Row} from '@components/layout/Row';
 import {SPACING} from '@constants/theme';
 import {useFormatters} from '@hooks/useFormatters';
 import {listEnabledPunchTypes} from '@kiosk/punchFlow';
 import {useKiosk} from '@providers/KioskProvider';
 import {createStyleHook} from '@providers/ThemeProvider';
-import {KioskBanner} from '../common/KioskBanner';
 import {KioskScreen} from '../common/KioskScreen';
-import {RowButton} from '../common/RowButton';
-import {useKioskLayout} from '../common/useKioskLayout';
 import {ChoiceRow} from './ChoiceRow';
+import {MissedPunchActions} from './MissedPunchActions';
+import {MissedPunchMessage} from './MissedPunchMessage';
 import {TimeEntry} from './TimeEntry';
 import {useMissedPunchForm} from './useMissedPunchForm';
+import {useMissedPunchLayout} from './useMissedPunchLayout';
 
 /** Takes a punch that the associate reports, or the clock-out that they forgot. */
 export function MissedPunchScreen({
@@ -26,7 +23,7 @@ export function MissedPunchScreen({
   const {t} = useTranslation();
   const styles = useStyles();
   const formatters = useFormatters();
-  const {hasTwoPanes, isTablet, gap} = useKioskLayout();
+  const {hasTwoPanes, isTablet, isCompact} = useMissedPunchLayout();
   const {actions} = useKiosk();
   const {status, lastPunchTime, lastPunchType} = associate;
   const types = isClockOutForgotten
@@ -45,39 +42,18 @@ export function MissedPunchScreen({
     type: t(`punchTypes.${lastPunchType}`),
     time: formatters.formatDateTime(lastPunchTime),
   };
+  const errorMessage =
+    form.error &&
+    t(`kiosk.missed.errors.${form.error}`, {time: lastPunch?.time});
 
-  const submitProps = {
-    label: t('kiosk.missed.submit'),
-    onPress: form.submitForm,
-  };
+  const isFooterInPane = isCompact && hasTwoPanes;
   const footer = (
-    <>
-      {form.error && (
-        <KioskBanner
-          tone="danger"
-          message={t(`kiosk.missed.errors.${form.error}`, {
-            time: lastPunch?.time,
-          })}
-        />
-      )}
-      {isClockOutForgotten && (
-        <Row gap={gap}>
-          {['abandoned', 'continued'].map(choice => (
-            <RowButton
-              key={choice}
-              size={isTablet ? 'large' : 'small'}
-              variant="secondary"
-              label={t(`kiosk.missed.choices.${choice}`)}
-              onPress={() => actions.setExpiredShiftChoice(choice)}
-            />
-          ))}
-          {hasTwoPanes && <RowButton {...submitProps} />}
-        </Row>
-      )}
-      {!(isClockOutForgotten && hasTwoPanes) && (
-        <Button size="large" {...submitProps} />
-      )}
-    </>
+    <MissedPunchActions
+      isClockOutForgotten={isClockOutForgotten}
+      errorMessage={errorMessage}
+      onSubmit={form.submitForm}
+      style={isFooterInPane && styles.paneFooter}
+    />
   );
 
   return (
@@ -89,27 +65,24 @@ export function MissedPunchScreen({
       )}
       subtitle={associate.displayName}
       exitLabel={t('common.cancel')}
-      footer={footer}>
-      <View style={[styles.form, hasTwoPanes && styles.twoPanes]}>
+      footer={!isFooterInPane && footer}>
+      <View
+        style={[
+          styles.form,
+          isCompact && styles.compact,
+          hasTwoPanes && styles.twoPanes,
+        ]}>
         <View
           style={[
             styles.choices,
+            isCompact && styles.compact,
             isTablet && styles.tabletChoices,
             hasTwoPanes && styles.pane,
           ]}>
-          <Banner
-            tone={isClockOutForgotten ? 'warning' : 'info'}
-            variant={isTablet ? 'kioskBody' : 'caption'}
-            message={[
-              lastPunch && t('kiosk.missed.lastPunch', lastPunch),
-              t(
-                isClockOutForgotten
-                  ? 'kiosk.missed.forgottenMessage'
-                  : 'kiosk.missed.message',
-              ),
-            ]
-              .filter(Boolean)
-              .join('\n')}
+          <MissedPunchMessage
+            lastPunch={lastPunch}
+            isClockOutForgotten={isClockOutForgotten}
+            errorMessage={errorMessage}
           />
           {!isClockOutForgotten && (
             <ChoiceRow
@@ -134,6 +107,7 @@ export function MissedPunchScreen({
             value={form.date}
             onChange={form.setDate}
           />
+          {isFooterInPane && footer}
         </View>
         <TimeEntry
           {...form.timeProps}
@@ -148,7 +122,9 @@ export function MissedPunchScreen({
 const useStyles = createStyleHook(() => ({
   form: {flexGrow: 1, gap: SPACING.lg},
   twoPanes: {flexDirection: 'row', gap: SPACING.xxxl},
+  compact: {gap: SPACING.sm},
   pane: {flex: 1},
+  paneFooter: {marginTop: 'auto'},
   choices: {gap: SPACING.md},
   tabletChoices: {gap: SPACING.xl},
 }));

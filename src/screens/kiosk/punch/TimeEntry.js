@@ -7,6 +7,7 @@ import {createStyleHook} from '@providers/ThemeProvider';
 import {BackspaceButton} from '../common/BackspaceButton';
 import {EntryDisplay} from '../common/EntryDisplay';
 import {DIGIT_ROWS, Keypad} from '../common/Keypad';
+import {useMissedPunchLayout} from './useMissedPunchLayout';
 
 const MAX_DIGIT_COUNT = 4;
 
@@ -20,6 +21,7 @@ export function TimeEntry({
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {isCompact, hasHeadings} = useMissedPunchLayout();
   const {digits, meridiem} = value;
   const {hourText, minuteText} = splitTimeDigits(digits);
   const suffix = meridiem ? ` ${meridiem.toUpperCase()}` : '';
@@ -30,7 +32,9 @@ export function TimeEntry({
   }));
   return (
     <View style={[styles.entry, style]}>
-      <AppText variant="heading">{t('kiosk.missed.time')}</AppText>
+      {hasHeadings && (
+        <AppText variant="heading">{t('kiosk.missed.time')}</AppText>
+      )}
       <EntryDisplay
         value={digits && `${hourText}:${minuteText}${suffix}`}
         placeholder={t('kiosk.missed.timePlaceholder')}
@@ -44,6 +48,7 @@ export function TimeEntry({
       />
       <Keypad
         isOutlined
+        gap={isCompact ? SPACING.xs : SPACING.sm}
         minKeyHeight={SIZES.kioskTarget}
         rows={[...DIGIT_ROWS, isTwelveHourClock ? [amKey, '0', pmKey] : ['0']]}
         onCharacter={digit =>
