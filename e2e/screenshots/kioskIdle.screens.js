@@ -48,7 +48,7 @@ test('startup', async ({kiosk, workplace, page, t, captureScreen}) => {
   await captureScreen('kiosk-startup-offline');
 });
 
-for (const camera of ['granted', 'denied', 'unavailable']) {
+for (const camera of ['granted', 'prompt', 'denied', 'unavailable']) {
   test(`QR scan ${camera}`, async ({kiosk, workplace, t, captureScreen}) => {
     await kiosk.registerTablet(workplace, `?camera=${camera}`);
     await kiosk.getButton(t('kiosk.idle.scanQr')).click();

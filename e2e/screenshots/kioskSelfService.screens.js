@@ -85,6 +85,37 @@ test('monthly hours', async ({kiosk, workplace, t, captureScreen}) => {
   await captureScreen('kiosk-hours-monthly');
 });
 
+test('sending the schedule', async ({
+  kiosk,
+  workplace,
+  page,
+  t,
+  captureScreen,
+}) => {
+  await openActionScreen({kiosk, workplace});
+  await suspendTimers(page, 10_000);
+  await stallRequests(page, '/email-requests');
+  await kiosk.getButton(t('kiosk.schedule.title')).click();
+  await kiosk.getButton(t('kiosk.email.actions.schedule')).click();
+  await kiosk.getButton(t('kiosk.email.queued')).waitFor();
+  await captureScreen('kiosk-schedule-email-sending');
+});
+
+test('failed QR regeneration', async ({
+  kiosk,
+  workplace,
+  page,
+  t,
+  captureScreen,
+}) => {
+  await openActionScreen({kiosk, workplace});
+  await failRequests(page, '/qr/regenerate');
+  await kiosk.getButton(t('kiosk.qrCode.title')).click();
+  await kiosk.getButton(t('kiosk.qrCode.regenerate')).click();
+  await page.getByText(t('kiosk.qrCode.regenerationFailed')).waitFor();
+  await captureScreen('kiosk-qrcode-regeneration-failed');
+});
+
 test('new QR code', async ({kiosk, workplace, t, captureScreen}) => {
   await openActionScreen({kiosk, workplace});
   await kiosk.getButton(t('kiosk.qrCode.title')).click();

@@ -99,7 +99,22 @@ test('More', async ({app, page, demo, captureScreen}) => {
   await app.signIn(demo);
   await page.setViewportSize(PHONE_VIEWPORT);
   await app.openTab('More');
-  await captureScreen('more');
+  await captureScreen('more', ['phone']);
+});
+
+test('empty state on a landscape phone', async ({
+  app,
+  t,
+  organization,
+  captureScreen,
+}) => {
+  await app.signIn(organization);
+  await app.openTab('Associates');
+  await app.getText(t('associates.empty.title')).waitFor();
+  await captureScreen('associates-empty', ['landscapePhone']);
+  await app.openTab('Timecards');
+  await app.getText(t('timecards.empty.all.title')).waitFor();
+  await captureScreen('timecards-empty', ['landscapePhone']);
 });
 
 test('new associate', async ({app, page, t, organization, captureScreen}) => {
