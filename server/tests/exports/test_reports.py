@@ -137,6 +137,16 @@ def test_csv_escapes_a_name_that_looks_like_a_formula(tenant, read_csv_export, n
     assert read_csv_export()[0]["Name"] == f"'{name}"
 
 
+@pytest.mark.parametrize("separator", [";", "\t", "\n"])
+def test_csv_escapes_a_formula_after_another_separator(
+    device_client, associate, read_csv_export, separator
+):
+    answers = build_answers(f"ok{separator}=1+1")
+    send_punches(device_client, associate, ("in", "2026-06-08 08:00", answers))
+
+    assert read_csv_export("punches")[0]["Answers"] == f"Any notes: ok{separator}'=1+1"
+
+
 @pytest.mark.parametrize("name", ["=1+1", "#N/A", "<b>Ann</b>", "<r>A & B</r>", "Muñoz, José"])
 def test_xlsx_stores_a_name_as_text(tenant, read_xlsx_export, name):
     create_associate(tenant, displayName=name)
@@ -150,6 +160,14 @@ def test_xlsx_stores_hours_as_numbers(device_client, associate, read_xlsx_export
     send_shift(device_client, associate, "2026-06-08 08:00", "2026-06-08 16:30")
 
     assert read_xlsx_export()[0]["Total hours"].value == 8.5
+
+
+def test_xlsx_shows_only_hours_with_two_decimals(associate, read_xlsx_export):
+    [row] = read_xlsx_export()
+
+    formats = [row[name].number_format for name in ("Total hours", "Exception count")]
+
+    assert formats == ["0.00", "General"]
 
 
 def test_xlsx_replaces_control_characters(device_client, associate, read_xlsx_export):

@@ -19,6 +19,8 @@ Row = Sequence[CellValue]
 Columns = dict[str, int]
 
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n")
+# A spreadsheet that splits at semicolons or tabs ignores the quotes, and starts a cell here.
+EMBEDDED_FORMULA_PATTERN = re.compile(r'[;\t\r\n](?="*[=+\-@])')
 XML_ILLEGAL_CHARACTERS = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 MAX_XLSX_ROW_COUNT = 1_048_576
 MAX_XLSX_CELL_LENGTH = 32_767
@@ -37,8 +39,10 @@ def write_csv(path: Path, columns: Columns, rows: Iterable[Row]) -> None:
 
 
 def escape_formula(value: CellValue) -> CellValue:
-    is_formula = isinstance(value, str) and value.startswith(FORMULA_PREFIXES)
-    return f"'{value}" if is_formula else value
+    if not isinstance(value, str):
+        return value
+    text = EMBEDDED_FORMULA_PATTERN.sub(lambda match: f"{match[0]}'", value)
+    return f"'{text}" if text.startswith(FORMULA_PREFIXES) else text
 
 
 def write_xlsx(path: Path, columns: Columns, rows: Iterable[Row]) -> None:
@@ -50,6 +54,7 @@ def write_xlsx(path: Path, columns: Columns, rows: Iterable[Row]) -> None:
         freeze_row=1,
         bold_headers=True,
         column_widths=list(columns.values()),
+        float_format="0.00",
         datetime_format="yyyy-mm-dd",
     )
 
