@@ -38,6 +38,7 @@ function getPunchDetail({organization, id}) {
     site: organization.sites.get(punch.device?.siteId),
     hasPhoto: Boolean(punch.photo),
     previousPunch: findPreviousPunch(punch),
+    shiftExceptions: [],
     versions: listRows(organization, 'punches')
       .filter(version => version.sequence === punch.sequence)
       .map(expandPunch),
@@ -64,7 +65,7 @@ function reviewMatchingPunches(context) {
     ({serverTime}) => Date.parse(serverTime) <= Date.parse(body.loadedAt),
   );
   punches.forEach(({id}) => reviewPunch(context, id));
-  return {count: punches.length};
+  return {count: punches.length, shiftExceptionCount: 0};
 }
 
 export const reviewHandlers = {

@@ -76,6 +76,18 @@ def test_correcting_a_flagged_clock_out_does_not_review_a_long_shift(
     assert list_exception_types(tenant, associate) == ["long_shift"]
 
 
+def test_lengthened_break_is_an_exception_after_a_review_of_its_end(
+    tenant, device_client, associate
+):
+    punches = [CLOCK_IN, ("breakStart", "2026-06-09 15:50"), ("breakEnd", CLOCK_OUT[1]), CLOCK_OUT]
+    _, break_start_id, break_end_id, _ = send_punches(device_client, associate, *punches)
+    review_punch(tenant, break_end_id)
+
+    correct_punch(tenant, break_start_id, punchTime=parse_local_time(BREAK_START[1]).isoformat())
+
+    assert list_exception_types(tenant, associate) == ["break_until_clock_out"]
+
+
 def test_change_that_causes_no_exception_keeps_the_review(tenant, device_client, associate):
     in_id, out_id = send_reviewed_punches(tenant, device_client, associate, CLOCK_IN, CLOCK_OUT)
 

@@ -11,7 +11,7 @@ from timecard.associates.models import Associate
 from timecard.database import bind_ids, db, execute_core
 from timecard.punches.models import IS_ACCEPTED, IS_EFFECTIVE, Punch
 from timecard.punches.replay import Outcome, WorkState, replay_punches
-from timecard.punches.review_expiry import expire_clock_out_reviews
+from timecard.punches.review_expiry import expire_shift_reviews
 from timecard.punches.types import FlagReason
 
 
@@ -76,7 +76,7 @@ def replay_history(associate_id: UUID, changed_time: datetime) -> list[Punch]:
     state, outcomes = replay_punches(WorkState(), punches)
     for punch in punches:
         store_outcome(punch, outcomes[punch.id])
-    expire_clock_out_reviews(punches, changed_time)
+    expire_shift_reviews(punches, changed_time)
     db.session.execute(
         update(Associate).where(Associate.id == associate_id).values(state._asdict())
     )

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import (
     ARRAY,
     BigInteger,
+    Boolean,
     CheckConstraint,
     Computed,
     ForeignKey,
@@ -13,6 +14,7 @@ from sqlalchemy import (
     SmallInteger,
     Text,
     false,
+    literal_column,
     text,
 )
 from sqlalchemy.dialects.postgresql import JSONB
@@ -23,6 +25,11 @@ from timecard.database import OrgScopedModel, build_literal_check, build_org_for
 from timecard.devices.models import Device
 from timecard.jobs.models import Job
 from timecard.punches.types import FlagReason, PunchMethod, PunchType, RejectReason
+
+# A literal, because PostgreSQL cannot match a parameter with a partial index's condition.
+HAS_UNREVIEWED_CLOCK_SKEW = literal_column(
+    "(needs_review AND 'clock_skew' = ANY (flag_reasons))", Boolean
+)
 
 
 def build_partial_index(name: str, condition: str) -> Index:
@@ -48,6 +55,12 @@ class Punch(OrgScopedModel):
         build_partial_index("ix_punches_needs_review", "needs_review"),
         build_partial_index("ix_punches_flagged", "flagged"),
         build_partial_index("ix_punches_rejected", "reject_reason IS NOT NULL"),
+        Index(
+            "ix_punches_unreviewed_clock_skew",
+            "associate_id",
+            "server_time",
+            postgresql_where=HAS_UNREVIEWED_CLOCK_SKEW,
+        ),
         Index(
             "uq_punches_corrected_from_id",
             "corrected_from_id",

@@ -13,7 +13,7 @@ from timecard.live.changes import record_change
 from timecard.organizations.operations import get_organization
 from timecard.punches.history import lock_associates, replay_history
 from timecard.punches.models import IS_EFFECTIVE, Punch
-from timecard.punches.review_expiry import find_shifts_with_exceptions
+from timecard.punches.review_expiry import find_exception_punches
 from timecard.reviews.operations import lock_punch
 from timecard.reviews.queries import find_previous_punch, select_punches
 from timecard.reviews.schemas import (
@@ -101,10 +101,8 @@ def append_punch(
     replayed_punches = replay_history(punch.associate_id, changed_time)
     if punch.reject_reason:
         raise build_replay_conflict(punch)
-    # A review of the clock-out would also clear its shift's exception, which needs its own.
-    has_exception = any(
-        shift[-1] is punch for shift in find_shifts_with_exceptions(replayed_punches)
-    )
+    # A review of the punch would also clear its shift's exception, which needs its own.
+    has_exception = any(item is punch for item, _ in find_exception_punches(replayed_punches))
     if is_reviewed and punch.flag_reasons and not has_exception:
         punch.reviewed_at, punch.reviewed_by_id = punch.server_time, admin.id
     record_change(admin.org_id, "punches")

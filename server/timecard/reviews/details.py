@@ -10,6 +10,7 @@ from timecard.database import db, get_org_row
 from timecard.punches.models import Punch
 from timecard.reviews.queries import build_version_condition, find_previous_punch, select_punches
 from timecard.reviews.schemas import PunchDetail, PunchResponse, PunchVersion
+from timecard.reviews.shift_exceptions import load_shift_exceptions
 
 
 def get_punch_detail(org_id: UUID, punch_id: UUID) -> PunchDetail:
@@ -22,6 +23,7 @@ def get_punch_detail(org_id: UUID, punch_id: UUID) -> PunchDetail:
             "has_photo": punch.photo_path is not None,
             "versions": versions,
             "previous_punch": find_previous_punch(punch),
+            "shift_exceptions": load_shift_exceptions(Punch.id == punch_id).get(punch_id, []),
         }
     )
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select, update
+from sqlalchemy import ARRAY, ColumnElement, Uuid, all_, exists, literal, select, update
 from sqlalchemy.orm import aliased
 
 from timecard.auth.identities import AdminIdentity
@@ -12,7 +12,8 @@ from timecard.live.changes import record_change
 from timecard.punches.history import lock_associates
 from timecard.punches.models import Punch
 from timecard.reviews.queries import build_punch_conditions
-from timecard.reviews.schemas import BulkPunchReview
+from timecard.reviews.schemas import BulkPunchReview, BulkReviewResponse
+from timecard.reviews.shift_exceptions import load_shift_exceptions
 
 
 def lock_punch(org_id: UUID, punch_id: UUID) -> Punch:
@@ -28,11 +29,14 @@ def review_punch(admin: AdminIdentity, punch_id: UUID) -> None:
     mark_reviewed(admin, Punch.id == lock_punch(admin.org_id, punch_id).id)
 
 
-def review_matching_punches(admin: AdminIdentity, request: BulkPunchReview) -> int:
-    """Review the punches that match request and are unchanged since loaded_at; return the count."""
-    conditions = build_punch_conditions(admin.org_id, request)
+def review_matching_punches(admin: AdminIdentity, request: BulkPunchReview) -> BulkReviewResponse:
+    """Review the punches that match request and are unchanged since loaded_at.
+
+    A punch with a shift exception is skipped, because the list does not show that exception.
+    """
+    conditions = [Punch.needs_review.expression, *build_punch_conditions(admin.org_id, request)]
     associate_ids = db.session.scalars(
-        select(Punch.associate_id).where(Punch.needs_review, *conditions).distinct()
+        select(Punch.associate_id).where(*conditions).distinct()
     ).all()
     lock_associates(admin.org_id, associate_ids)
 
@@ -44,7 +48,10 @@ def review_matching_punches(admin: AdminIdentity, request: BulkPunchReview) -> i
         newer_punch.server_time > request.loaded_at,
         (newer_punch.punch_time <= Punch.punch_time) | newer_punch.corrected_from_id.is_not(None),
     )
-    return mark_reviewed(admin, Punch.needs_review.expression, ~has_changed, *conditions)
+    skipped_ids = list(load_shift_exceptions(*conditions))
+    has_no_exception = Punch.id != all_(literal(skipped_ids, ARRAY(Uuid)))
+    count = mark_reviewed(admin, ~has_changed, has_no_exception, *conditions)
+    return BulkReviewResponse(count=count, shift_exception_count=len(skipped_ids))
 
 
 def mark_reviewed(admin: AdminIdentity, *conditions: ColumnElement[bool]) -> int:

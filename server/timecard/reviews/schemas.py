@@ -13,6 +13,7 @@ from timecard.jobs.schemas import JobResponse
 from timecard.organizations.schemas import SiteResponse
 from timecard.punches.schemas import Answer
 from timecard.punches.types import FlagReason, PunchMethod, PunchType, RejectReason
+from timecard.timecards.exceptions import ShiftEndException
 
 Reason = Annotated[
     str,
@@ -88,13 +89,15 @@ class PunchVersion(PunchResponse):
 class PunchDetail(PunchVersion):
     """versions holds the original punch and each correction, earliest first.
 
-    previousPunch is the last accepted punch before this one.
+    previousPunch is the last accepted punch before this one. shiftExceptions holds the timecard
+    exceptions of the punch's shift that a review of this punch clears.
     """
 
     site: SiteResponse | None
     has_photo: bool
     versions: list[PunchVersion]
     previous_punch: PunchResponse | None
+    shift_exceptions: list[ShiftEndException]
 
 
 class PunchCorrection(ApiModel):
@@ -135,3 +138,9 @@ class BulkPunchReview(PunchFilter):
 
 class ReviewCountResponse(ApiModel):
     count: int
+
+
+class BulkReviewResponse(ReviewCountResponse):
+    """shiftExceptionCount counts the punches that were skipped because of their shiftExceptions."""
+
+    shift_exception_count: int

@@ -2,13 +2,16 @@
 
 from collections.abc import Iterator, Sequence
 from datetime import UTC, datetime
+from typing import Any
 from uuid import UUID
 
 from pydantic_core import from_json
 from sqlalchemy import (
     BigInteger,
+    ColumnElement,
     Connection,
     DateTime,
+    FromClause,
     Select,
     Text,
     bindparam,
@@ -26,41 +29,10 @@ from timecard.timecards.workdays import WorkdayCalendar
 from timecard.timecards.worked_shifts import TimecardPunch
 
 
-def build_punch_statement() -> Select[str]:
-    """Select a row for each associate, with a JSON array for each field of TimecardPunch.
-
-    The interval from :start to :end is widened, for each associate, to the nearest accepted
-    clock-in or clock-out on each side. A shift that crosses either bound is therefore whole.
-    """
-    associates = (
-        func.unnest(bind_ids("associate_ids"))
-        .table_valued("id", with_ordinality="index")
-        .render_derived("associate")
-    )
-    start, end = (bindparam(name, type_=DateTime(timezone=True)) for name in ("start", "end"))
-    shift_bounds = (
-        select(Punch.punch_time)
-        .where(Punch.associate_id == associates.c.id, Punch.type.in_(["in", "out"]), IS_ACCEPTED)
-        .correlate(associates)
-        .limit(1)
-    )
-    previous_bound = shift_bounds.where(Punch.punch_time < start).order_by(Punch.punch_time.desc())
-    next_bound = shift_bounds.where(Punch.punch_time >= end).order_by(Punch.punch_time)
-    punches = (
-        select(Punch.__table__)
-        .where(
-            Punch.associate_id == associates.c.id,
-            Punch.punch_time >= func.coalesce(previous_bound.scalar_subquery(), start),
-            Punch.punch_time
-            <= func.coalesce(next_bound.scalar_subquery(), literal_column("'infinity'")),
-            IS_EFFECTIVE,
-        )
-        .order_by(Punch.punch_time, Punch.sequence)
-        .correlate(associates)
-        .subquery("punch")
-    )
+def build_punch_fields(punches: FromClause) -> Sequence[ColumnElement[Any]]:
+    """Return an expression for each field of TimecardPunch."""
     punch = punches.c
-    fields = (
+    return (
         cast(punch.id, Text),
         punch.type,
         cast(func.floor(func.date_part("epoch", punch.punch_time)), BigInteger),
@@ -73,15 +45,51 @@ def build_punch_statement() -> Select[str]:
             (punch.flag_reasons.any_() == "clock_skew", "clock_skew"),
         ),
     )
-    # An aggregate directly over a sorted subquery keeps its order.
-    json_arrays = func.json_build_array(*map(func.array_agg, fields))
-    arrays = select(cast(json_arrays, Text).label("json")).lateral("arrays")
-    return (
-        select(arrays.c.json).join_from(associates, arrays, true()).order_by(associates.c["index"])
+
+
+def build_punch_statement(
+    source: FromClause, start: ColumnElement[datetime], end: ColumnElement[datetime]
+) -> Select[str]:
+    """Select, for the associate_id of each source row, a JSON array for each TimecardPunch field.
+
+    The interval from start to end is widened, for each associate, to the nearest accepted
+    clock-in or clock-out on each side. A shift that crosses either bound is therefore whole.
+    """
+    has_associate = Punch.associate_id == source.c.associate_id
+    shift_bounds = (
+        select(Punch.punch_time)
+        .where(has_associate, Punch.type.in_(["in", "out"]), IS_ACCEPTED)
+        .correlate(source)
+        .limit(1)
     )
+    previous_bound = shift_bounds.where(Punch.punch_time < start).order_by(Punch.punch_time.desc())
+    next_bound = shift_bounds.where(Punch.punch_time >= end).order_by(Punch.punch_time)
+    punches = (
+        select(Punch.__table__)
+        .where(
+            has_associate,
+            Punch.punch_time >= func.coalesce(previous_bound.scalar_subquery(), start),
+            Punch.punch_time
+            <= func.coalesce(next_bound.scalar_subquery(), literal_column("'infinity'")),
+            IS_EFFECTIVE,
+        )
+        .order_by(Punch.punch_time, Punch.sequence)
+        .correlate(source)
+        .subquery("punch")
+    )
+    # An aggregate directly over a sorted subquery keeps its order.
+    json_arrays = func.json_build_array(*map(func.array_agg, build_punch_fields(punches)))
+    arrays = select(cast(json_arrays, Text).label("json")).lateral("arrays")
+    return select(arrays.c.json).join_from(source, arrays, true())
 
 
-SELECT_PUNCHES = build_punch_statement()
+ASSOCIATE_IDS = (
+    func.unnest(bind_ids("associate_ids"))
+    .table_valued("associate_id", with_ordinality="index")
+    .render_derived("associate")
+)
+START, END = (bindparam(name, type_=DateTime(timezone=True)) for name in ("start", "end"))
+SELECT_PUNCHES = build_punch_statement(ASSOCIATE_IDS, START, END).order_by(ASSOCIATE_IDS.c["index"])
 
 
 def load_punches(

@@ -20,6 +20,7 @@ from timecard.database import bind_ids, db
 from timecard.punches.models import Punch
 from timecard.timecards.approval_loading import Approval, build_approval_conditions, load_approvals
 from timecard.timecards.calculation import ComputedHours, HoursCalculator
+from timecard.timecards.misdated_punches import build_misdated_conditions, load_misdated_punches
 from timecard.timecards.models import TimecardApproval
 from timecard.timecards.punch_loading import load_punches
 from timecard.timecards.schemas import ApprovalStatus, TimecardQuery
@@ -84,6 +85,9 @@ def select_candidates(org_id: UUID, calculator: HoursCalculator) -> Select[Assoc
         TimecardApproval.associate_id == Associate.id,
         *build_approval_conditions(calculator.date_range),
     )
+    has_misdated_punch = exists().where(
+        Punch.associate_id == Associate.id, *build_misdated_conditions(calculator.calendar)
+    )
     return select(Associate).where(
         Associate.org_id == org_id,
         or_(
@@ -91,6 +95,7 @@ def select_candidates(org_id: UUID, calculator: HoursCalculator) -> Select[Assoc
             Associate.status != "off",
             latest_punch_time >= range_start_time,
             has_approval,
+            has_misdated_punch,
         ),
     )
 
@@ -127,11 +132,13 @@ def compute_timecards(
     """Compute one batch of associates, of at most get_batch_size(calculator)."""
     associate_ids = [associate.id for associate in associates]
     approvals = load_approvals(associate_ids, calculator.date_range)
+    misdated_punches = load_misdated_punches(associate_ids, calculator.calendar)
     punch_lists = (
         load_punch_lists() if load_punch_lists else load_punches(associate_ids, calculator.calendar)
     )
     for associate, punches in zip(associates, punch_lists, strict=True):
-        yield Timecard(associate, calculator.compute_hours(punches), approvals.get(associate.id))
+        hours = calculator.compute_hours(punches, misdated_punches.get(associate.id, ()))
+        yield Timecard(associate, hours, approvals.get(associate.id))
 
 
 def stream_timecards(

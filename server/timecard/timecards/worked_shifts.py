@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass, replace
-from itertools import pairwise
+from itertools import pairwise, zip_longest
 from typing import Literal
 
 from timecard.punches.types import PunchType
@@ -39,6 +39,8 @@ class WorkedShift:
     start_time: int
     # The current time for a shift in progress, otherwise the time of the last punch.
     end_time: int
+    # For a missing clock-out: the shift limit, or the next clock-in if that comes first.
+    latest_end_time: int | None = None
 
 
 def build_shifts(punches: Iterable[TimecardPunch], current_time: int) -> list[WorkedShift]:
@@ -53,21 +55,23 @@ def build_shifts(punches: Iterable[TimecardPunch], current_time: int) -> list[Wo
             groups[-1].append(punch)
 
     shifts = []
-    for group in groups:
+    for group, next_group in zip_longest(groups, groups[1:]):
         clock_in, last_punch = group[0], group[-1]
         if last_punch.type == "out":
             shift = WorkedShift(group, "completed", clock_in.time, last_punch.time)
-        elif group is groups[-1] and not exceeds_shift_limit(clock_in, current_time):
+        elif next_group is None and current_time <= get_limit_time(clock_in):
             end_time = max(last_punch.time, current_time)
             shift = WorkedShift(group, "in_progress", clock_in.time, end_time)
         else:
             shift = WorkedShift(group, "missing_clock_out", clock_in.time, last_punch.time)
+            next_start_time = next_group[0].time if next_group else current_time
+            shift.latest_end_time = min(get_limit_time(clock_in), next_start_time)
         shifts.append(shift)
     return shifts
 
 
-def exceeds_shift_limit(clock_in: TimecardPunch, time: int) -> bool:
-    return time - clock_in.time > clock_in.max_shift_hours * SECONDS_PER_HOUR
+def get_limit_time(clock_in: TimecardPunch) -> int:
+    return clock_in.time + clock_in.max_shift_hours * SECONDS_PER_HOUR
 
 
 def list_paid_intervals(shift: WorkedShift, paid_break_max_seconds: int) -> list[PaidInterval]:

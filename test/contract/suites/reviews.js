@@ -71,6 +71,7 @@ export function defineReviewTests(org) {
     const {loadedAt} = await org.admin.get('/punches');
     expect(await org.admin.post('/punches/reviews', {loadedAt})).toEqual({
       count: 2,
+      shiftExceptionCount: 0,
     });
     expect(await org.admin.get('/punches/review-count')).toEqual({count: 0});
   });
