@@ -104,6 +104,22 @@ test('detail and editor', async ({
   await captureScreen('punches-voided');
 });
 
+test('shift exception', async ({app, page, t, organization, captureScreen}) => {
+  const associate = await organization.createAssociate();
+  const device = await organization.registerDevice();
+  await device.sendPunch(associate, 'in', getLastWeekTime(1, '08:00'));
+  await device.sendPunch(associate, 'out', getLastWeekTime(2, '16:00'));
+  await openPunches(app, organization);
+  await app.getByRole('tab', t('punches.filters.needsReview')).click();
+  await app.getButton(t('punches.review.allAction')).click();
+  await app.getButton(t('punches.review.allConfirm')).click();
+  await app.getText(t('punches.review.skipped', {count: 1})).waitFor();
+  await captureScreen('punches-review-skipped');
+  await getRow(page, associate.displayName).click();
+  await app.getText(t('punches.shiftExceptions.long_shift')).waitFor();
+  await captureScreen('punch-shift-exception');
+});
+
 test('empty list and new punch', async ({
   app,
   t,

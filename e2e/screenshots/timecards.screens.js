@@ -62,6 +62,21 @@ test('exceptions', async ({app, t, organization, captureScreen}) => {
   await captureScreen('timecard-export-checks');
 });
 
+test('earlier exceptions', async ({app, t, organization, captureScreen}) => {
+  const associate = await organization.createAssociate();
+  const device = await organization.registerDevice();
+  await device.sendPunch(associate, 'out', '2000-01-01T12:00Z');
+  await sendDay(device, associate, -1, [['in', '22:00']]);
+  await sendDay(device, associate, 1, WORKDAY);
+  await openLastWeek(app, organization);
+  await app.getText(t('timecards.exceptionCount', {count: 2})).click();
+  await app.getButton(t('timecards.addClockOut')).waitFor();
+  await captureScreen('timecard-earlier-exceptions');
+  await app.getButton(t('timecards.addClockOut')).click();
+  await app.getInput(t('punches.editor.reason')).waitFor();
+  await captureScreen('timecard-earlier-clock-out');
+});
+
 test('approved and changed', async ({app, t, organization, captureScreen}) => {
   await seedLastWeek(organization);
   await openLastWeek(app, organization);

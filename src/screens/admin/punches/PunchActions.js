@@ -9,6 +9,7 @@ export function PunchActions({punch, onCorrect}) {
   const showToast = useToast();
   const showErrorToast = useErrorToast();
   const reviewPunch = useReviewPunch();
+  const isReviewable = punch.needsReview || punch.shiftExceptions.length > 0;
 
   function markReviewed() {
     reviewPunch.mutate(punch.id, {
@@ -21,11 +22,11 @@ export function PunchActions({punch, onCorrect}) {
     <ButtonRow
       buttons={[
         {
-          variant: punch.needsReview ? 'secondary' : 'primary',
+          variant: isReviewable ? 'secondary' : 'primary',
           label: t(`punches.detail.${punch.voided ? 'restore' : 'correct'}`),
           onPress: onCorrect,
         },
-        punch.needsReview && {
+        isReviewable && {
           label: t('punches.review.action'),
           isLoading: reviewPunch.isPending,
           onPress: markReviewed,

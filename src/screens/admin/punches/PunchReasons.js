@@ -16,11 +16,22 @@ export function PunchReasons({punch}) {
     previous: previousPunch && formatPunch(t, formatters, previousPunch),
     context: previousPunch ? undefined : 'first',
   };
-  return listReasons(punch).map(({code, tone}) => (
-    <Banner
-      key={code}
-      tone={tone}
-      message={t(`punches.reasons.${code}.explanation`, values)}
-    />
-  ));
+  return (
+    <>
+      {punch.shiftExceptions.map(type => (
+        <Banner
+          key={type}
+          tone="warning"
+          message={t(`punches.shiftExceptions.${type}`)}
+        />
+      ))}
+      {listReasons(punch).map(({code, tone}) => (
+        <Banner
+          key={code}
+          tone={tone}
+          message={t(`punches.reasons.${code}.explanation`, values)}
+        />
+      ))}
+    </>
+  );
 }

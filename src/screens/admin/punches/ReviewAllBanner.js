@@ -32,7 +32,12 @@ export function ReviewAllBanner({filter}) {
           ...filter,
           loadedAt,
         });
-        showToast(t('punches.review.done', {count: result.count}));
+        if (result.shiftExceptionCount > 0) {
+          const values = {count: result.shiftExceptionCount};
+          showToast(t('punches.review.skipped', values), 'info');
+        } else {
+          showToast(t('punches.review.done', {count: result.count}));
+        }
       },
     );
   }
