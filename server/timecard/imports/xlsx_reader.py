@@ -41,7 +41,7 @@ def validate_archive_size(content: bytes) -> None:
             raise limits.FileTooLargeError
         for name in archive.namelist():
             # An empty row is stored too if its cells have a format, such as a border.
-            rows = archive.read(name).split(b"</row>")
+            rows = archive.read(name).split(b"</row>", LAST_SHEET_ROW_NUMBER)
             row_count = sum(b"</v>" in row or b"</is>" in row for row in rows)
             if row_count > limits.MAX_ROW_COUNT + limits.MAX_HEADER_ROW_NUMBER:
                 raise limits.TooManyRowsError
