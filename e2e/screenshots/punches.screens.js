@@ -37,8 +37,11 @@ test('list and filters', async ({app, page, t, demo, captureScreen}) => {
   await getRow(page, t('punches.filters.everyone')).click();
   await page.getByRole('radio').first().waitFor();
   await captureScreen('punches-filter-associate');
-  await app.getInput(t('common.search')).fill('Omar');
-  await page.getByRole('radio', {name: 'Omar Siddiqui'}).click();
+  // The time of day decides whose demo punches need a review.
+  const {items} = await demo.api.get('/punches?needsReview=true');
+  const {displayName} = items[0].associate;
+  await app.getInput(t('common.search')).fill(displayName);
+  await page.getByRole('radio', {name: displayName}).click();
   await app.getButton(t('punches.filters.apply')).click();
   await app.getText(t('punches.review.count', {count: 1})).waitFor();
   await captureScreen('punches-filtered');
